@@ -1,0 +1,22 @@
+import {parsePhoneNumberFromString} from 'libphonenumber-js/min';
+import {applyMask, extractDigits} from './inputMask';
+
+const DEFAULT_COUNTRY = 'BR';
+const LANDLINE_LENGTH = 10;
+const MOBILE_LENGTH = 11;
+
+/** Returns the digits with the country code, or null for an invalid number. */
+export function formatWhatsAppNumber(text) {
+  const phoneNumber = parsePhoneNumberFromString(text ?? '', DEFAULT_COUNTRY);
+  return phoneNumber?.isValid() ? extractDigits(phoneNumber.number) : null;
+}
+
+/** Masks a partly typed national number; other forms stay as typed. */
+export function formatPhoneInput(text) {
+  const digits = extractDigits(text);
+  if (/^\s*[+0]/.test(text) || digits.length > MOBILE_LENGTH) {
+    return text;
+  }
+  const isMobile = digits.length > LANDLINE_LENGTH;
+  return applyMask(digits, isMobile ? '(##) #####-####' : '(##) ####-####');
+}
