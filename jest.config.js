@@ -6,6 +6,7 @@ const UNTRANSPILED_PACKAGES = [
   '@shopify/flash-list',
   '@dr.pogodin',
   'iconsax-react-nativejs',
+  'cpf-cnpj-validator',
   'uuid',
   'mobx',
 ];
