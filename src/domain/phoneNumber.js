@@ -8,7 +8,14 @@ const MOBILE_LENGTH = 11;
 /** Returns the digits with the country code, or null for an invalid number. */
 export function formatWhatsAppNumber(text) {
   const phoneNumber = parsePhoneNumberFromString(text ?? '', DEFAULT_COUNTRY);
-  return phoneNumber?.isValid() ? extractDigits(phoneNumber.number) : null;
+  if (!phoneNumber?.isValid()) {
+    return null;
+  }
+  // The library's compact metadata accepts numbers that lack the area code.
+  const lacksAreaCode =
+    phoneNumber.country === DEFAULT_COUNTRY &&
+    phoneNumber.nationalNumber.length < LANDLINE_LENGTH;
+  return lacksAreaCode ? null : extractDigits(phoneNumber.number);
 }
 
 /** Masks a partly typed national number; other forms stay as typed. */
