@@ -1,6 +1,7 @@
 import {Buffer} from 'node:buffer';
 import {readFile} from 'node:fs/promises';
 import {createFakeFiles} from './createFakeFiles';
+import {createFakeLinks} from './createFakeLinks';
 import {createFakeStorage} from './createFakeStorage';
 import {createSubject} from './createSubject';
 
@@ -44,24 +45,6 @@ function createFakeAppState() {
 function createFakeClipboard() {
   const {getValue, setValue} = createSubject('');
   return {readText: async () => getValue(), setText: setValue};
-}
-
-function createFakeLinks(initialUrl) {
-  const listeners = new Set();
-  const openedUrls = [];
-
-  return {
-    openedUrls,
-    async openUrl(url) {
-      openedUrls.push(url);
-    },
-    getInitialUrl: async () => initialUrl,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
-    receiveUrl: url => listeners.forEach(listener => listener(url)),
-  };
 }
 
 function createFakeImagePicker() {

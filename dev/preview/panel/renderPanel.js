@@ -1,0 +1,7 @@
+import {createRoot} from 'react-dom/client';
+import {Panel} from './Panel';
+import './panel.css';
+
+export function renderPanel() {
+  createRoot(document.getElementById('root')).render(<Panel />);
+}
