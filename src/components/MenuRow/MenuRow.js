@@ -1,0 +1,31 @@
+import {StyleSheet} from 'react-native';
+import {IconTile} from '../IconTile/IconTile';
+import {ListRow} from '../ListRow/ListRow';
+import {Text} from '../Text/Text';
+
+export function MenuRow({icon, tone, label, value, onPress}) {
+  return (
+    <ListRow
+      leading={<IconTile icon={icon} tone={tone} size={36} />}
+      title={label}
+      trailing={
+        value ? (
+          <Text
+            variant="caption"
+            color="textSecondary"
+            align="right"
+            style={styles.value}
+          >
+            {value}
+          </Text>
+        ) : null
+      }
+      hasChevron={Boolean(onPress)}
+      onPress={onPress}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  value: {maxWidth: '40%'},
+});

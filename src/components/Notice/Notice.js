@@ -1,0 +1,73 @@
+import {useEffect} from 'react';
+import {AccessibilityInfo, Platform, StyleSheet, View} from 'react-native';
+import {radius, sizes, spacing, useTheme} from '../../theme';
+import {Icon} from '../Icon/Icon';
+import {SpringPressable} from '../SpringPressable/SpringPressable';
+import {Text} from '../Text/Text';
+
+/** An inline message. `action` is its one-tap fix. */
+export function Notice({tone = 'error', icon, title, message, action, style}) {
+  const {text, tint} = useTheme().tones[tone];
+  const isError = tone === 'error';
+
+  useEffect(() => {
+    // VoiceOver has no live regions.
+    if (isError && Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [isError, message]);
+
+  return (
+    <View style={[styles.notice, {backgroundColor: tint}, style]}>
+      <View style={styles.body}>
+        {icon && <Icon name={icon} size={18} color={text} />}
+        <View
+          accessible
+          role={isError ? 'alert' : undefined}
+          aria-live="polite"
+          style={styles.texts}
+        >
+          {title ? (
+            <Text variant="captionStrong" color={text}>
+              {title}
+            </Text>
+          ) : null}
+          <Text variant={title ? 'caption' : 'captionStrong'} color={text}>
+            {message}
+          </Text>
+        </View>
+      </View>
+      {action && (
+        <SpringPressable onPress={action.onPress} style={styles.action}>
+          <Text
+            variant="captionStrong"
+            color={text}
+            align="right"
+            style={styles.actionLabel}
+          >
+            {action.label}
+          </Text>
+        </SpringPressable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.md,
+    borderRadius: radius.control,
+  },
+  body: {flex: 1, flexDirection: 'row', gap: spacing.sm, paddingVertical: 10},
+  texts: {flex: 1, gap: 2},
+  action: {
+    justifyContent: 'center',
+    minWidth: sizes.touchTarget,
+    maxWidth: '40%',
+    minHeight: sizes.touchTarget,
+  },
+  actionLabel: {textDecorationLine: 'underline'},
+});

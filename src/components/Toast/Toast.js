@@ -1,0 +1,98 @@
+import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import ToastMessage from 'react-native-toast-message';
+import {radius, shadows, sizes, spacing, useThemedStyles} from '../../theme';
+import {IconTile} from '../IconTile/IconTile';
+import {SpringPressable} from '../SpringPressable/SpringPressable';
+import {Text} from '../Text/Text';
+
+const TONE_ICONS = {
+  success: 'check',
+  error: 'danger',
+  warning: 'warning',
+  neutral: 'info',
+};
+const SHORT_DURATION_MS = 3000;
+const LONG_DURATION_MS = 6000;
+
+export function showToast({message, tone = 'success', action}) {
+  AccessibilityInfo.announceForAccessibility(message);
+  ToastMessage.show({
+    type: 'message',
+    props: {message, tone, action},
+    visibilityTime:
+      action || tone === 'error' ? LONG_DURATION_MS : SHORT_DURATION_MS,
+  });
+}
+
+function Toast({message, tone, action}) {
+  const styles = useThemedStyles(createStyles);
+
+  function handleActionPress() {
+    ToastMessage.hide();
+    action.onPress();
+  }
+
+  return (
+    <View style={[styles.toast, !action && styles.passive]}>
+      <IconTile icon={TONE_ICONS[tone]} tone={tone} size={28} isRound />
+      <Text variant="captionStrong" color="onInverse" style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <SpringPressable onPress={handleActionPress} style={styles.action}>
+          <Text
+            variant="bodyStrong"
+            color="onInverse"
+            style={styles.actionLabel}
+          >
+            {action.label}
+          </Text>
+        </SpringPressable>
+      )}
+    </View>
+  );
+}
+
+// The library keeps a hidden toast mounted, where screen readers would find it.
+const TOAST_CONFIG = {
+  message: ({isVisible, props}) => (isVisible ? <Toast {...props} /> : null),
+};
+
+/** Toasts appear at the top, clear of the keyboard and of the bottom bars. */
+export function ToastHost() {
+  const insets = useSafeAreaInsets();
+
+  return (
+    <ToastMessage
+      config={TOAST_CONFIG}
+      type="message"
+      topOffset={insets.top + spacing.sm}
+    />
+  );
+}
+
+const createStyles = ({colors}) =>
+  StyleSheet.create({
+    toast: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.md,
+      width: '92%',
+      maxWidth: sizes.maxFormWidth,
+      minHeight: sizes.button,
+      paddingHorizontal: spacing.md,
+      borderRadius: radius.card,
+      backgroundColor: colors.inverse,
+      boxShadow: shadows.raised,
+    },
+    // The header under a toast without an action stays usable.
+    passive: {pointerEvents: 'none'},
+    message: {flex: 1, paddingVertical: spacing.sm},
+    action: {
+      justifyContent: 'center',
+      minHeight: sizes.touchTarget,
+      paddingHorizontal: spacing.xs,
+    },
+    actionLabel: {textDecorationLine: 'underline'},
+  });
