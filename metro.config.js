@@ -1,11 +1,14 @@
+const path = require('node:path');
 const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+// Metro would otherwise watch the server's virtual environment and all build output.
+const IGNORED_DIRECTORIES = ['server', 'build', 'benchmarks'];
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+function createDirectoryPattern(name) {
+  const prefix = path.join(__dirname, name, path.sep);
+  return new RegExp(`^${prefix.replace(/\W/g, '\\$&')}`);
+}
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  resolver: {blockList: IGNORED_DIRECTORIES.map(createDirectoryPattern)},
+});

@@ -1,6 +1,6 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {toBlob} from 'html-to-image';
-import {version} from '../../../package.json';
+import {version} from '../../../app.json';
 import {createFakeLinks} from '../../testing/createFakeLinks';
 import {subscribeToSetting} from '../settings';
 import {createConnectivity} from './connectivity';
