@@ -169,6 +169,27 @@ def upgrade() -> None:
         postgresql_where=sa.text("active AND password_hash IS NOT NULL"),
     )
     op.create_table(
+        "account_links",
+        sa.Column(
+            "purpose",
+            sa.Enum(
+                "invitation", "password_reset", name="linkpurpose", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("used_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("revoked_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_account_links_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_account_links")),
+        sa.UniqueConstraint("token_hash", name=op.f("uq_account_links_token_hash")),
+    )
+    op.create_index(op.f("ix_account_links_user_id"), "account_links", ["user_id"], unique=False)
+    op.create_table(
         "auth_sessions",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -459,9 +480,91 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_order_lines_order_id")),
         sa.PrimaryKeyConstraint("order_id", "position", name=op.f("pk_order_lines")),
     )
+    op.create_table(
+        "outgoing_emails",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "invitation",
+                "password_reset",
+                "order_mirror",
+                name="emailkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=True),
+        sa.Column("recipient", sa.Text(), nullable=False),
+        sa.Column(
+            "language",
+            sa.Enum("en", "pt-BR", name="language", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum("queued", "sent", "failed", name="emailstatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "failure_code",
+            sa.Enum(
+                "recipient_refused",
+                "message_refused",
+                "attempts_exhausted",
+                name="failurecode",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_deleted", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.CheckConstraint(
+            "(kind = 'order_mirror') = (order_id IS NOT NULL)",
+            name=op.f("ck_outgoing_emails_order_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_outgoing_emails_company_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["order_id"], ["orders.id"], name=op.f("fk_outgoing_emails_order_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_outgoing_emails_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outgoing_emails")),
+    )
+    op.create_index(
+        op.f("ix_outgoing_emails_next_attempt_at"),
+        "outgoing_emails",
+        ["next_attempt_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'queued'"),
+    )
+    op.create_index(
+        op.f("ix_outgoing_emails_user_id_kind_updated_at_id"),
+        "outgoing_emails",
+        ["user_id", "kind", "updated_at", "id"],
+        unique=False,
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(
+        op.f("ix_outgoing_emails_user_id_kind_updated_at_id"), table_name="outgoing_emails"
+    )
+    op.drop_index(
+        op.f("ix_outgoing_emails_next_attempt_at"),
+        table_name="outgoing_emails",
+        postgresql_where=sa.text("status = 'queued'"),
+    )
+    op.drop_table("outgoing_emails")
     op.drop_table("order_lines")
     op.drop_index(op.f("ix_open_accounts_customer_id"), table_name="open_accounts")
     op.drop_index(op.f("ix_open_accounts_company_id_updated_at_id"), table_name="open_accounts")
@@ -486,6 +589,8 @@ def downgrade() -> None:
     op.drop_table("customers")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
+    op.drop_index(op.f("ix_account_links_user_id"), table_name="account_links")
+    op.drop_table("account_links")
     op.drop_index(
         op.f("ix_users_email"),
         table_name="users",
