@@ -9,6 +9,7 @@ const DEVICE_LIBRARIES = [
   '@react-native-async-storage/async-storage',
   '@react-native-clipboard/clipboard',
   '@react-native-community/netinfo',
+  'react-native-config',
   'react-native-image-picker',
   'react-native-keychain',
   'react-native-share',
@@ -44,7 +45,8 @@ const REACT_PATTERN = {
 
 const UI_LAYERS = ['screens', 'navigation', 'components', 'hooks', 'theme'];
 
-// Jest and the browser have these, so only the linter reveals that Hermes does not.
+// Jest and the browser have these, so only the linter reveals that Hermes and
+// the polyfills loaded by index.js do not.
 const HERMES_MESSAGE = 'Hermes does not implement this API.';
 const HERMES_PROPERTIES = [
   {property: 'toSorted'},
@@ -60,10 +62,6 @@ const HERMES_PROPERTIES = [
   {object: 'AbortSignal', property: 'any'},
   {object: 'crypto', property: 'randomUUID'},
 ].map(restriction => ({...restriction, message: HERMES_MESSAGE}));
-const HERMES_GLOBALS = ['structuredClone', 'TextDecoder'].map(name => ({
-  name,
-  message: HERMES_MESSAGE,
-}));
 const ITERATOR_HELPER_SYNTAX = {
   selector:
     'MemberExpression[property.name=/^(map|filter|find|some|every|reduce|forEach|flatMap|toArray|take|drop)$/]' +
@@ -144,7 +142,6 @@ module.exports = [
     ignores: TEST_FILES,
     rules: {
       'no-console': ['error', {allow: ['warn', 'error']}],
-      'no-restricted-globals': ['error', ...HERMES_GLOBALS],
       'no-restricted-properties': ['error', ...HERMES_PROPERTIES],
       'no-restricted-syntax': [
         'error',

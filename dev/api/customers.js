@@ -1,0 +1,173 @@
+import {z} from 'zod';
+import {getCustomerName} from '../../src/domain/customer';
+import {isValidTaxId, normalizeTaxId} from '../../src/domain/taxId';
+
+const optionalText = z
+  .string()
+  .nullish()
+  .transform(text => text || null);
+
+const payloadSchema = z.object({
+  legalName: z.string().min(1),
+  tradeName: optionalText,
+  taxId: optionalText,
+  email: optionalText,
+  phone: optionalText,
+  street: optionalText,
+  number: optionalText,
+  city: optionalText,
+  state: optionalText,
+  postalCode: optionalText,
+  priceTableId: optionalText,
+  erpVersion: z.int().nullish(),
+});
+
+/**
+ * `pendingEdit` is `{userId, changes}` until the ERP takes the edit, and
+ * `rejection` is `{userId, code, params, reason, rejectedAt, changes}`.
+ */
+export function createCustomerRow(values) {
+  return {
+    erpCode: null,
+    erpVersion: 0,
+    policyId: null,
+    creditLimit: null,
+    status: 'pending',
+    createdBy: null,
+    pendingEdit: null,
+    rejection: null,
+    ...values,
+  };
+}
+
+function isRejectedRegistration(row) {
+  return row.rejection !== null && !row.erpCode;
+}
+
+/** The customer as `user` sees it, or null when it is hidden from that user. */
+export function serializeCustomer(row, user) {
+  const {pendingEdit, rejection, ...customer} = row;
+  const ownRejection = rejection?.userId === user.id ? rejection : null;
+  if (isRejectedRegistration(row) && !ownRejection) {
+    return null;
+  }
+  return {
+    ...customer,
+    ...pendingEdit?.changes,
+    syncState: ownRejection ? 'rejected' : 'uploaded',
+    rejectCode: ownRejection?.code ?? null,
+    rejectParams: ownRejection?.params ?? null,
+    rejectReason: ownRejection?.reason ?? null,
+    rejectedAt: ownRejection?.rejectedAt ?? null,
+    rejectedChanges: ownRejection?.changes ?? null,
+  };
+}
+
+export function findCustomer(database, user, id) {
+  const row = database.get('customer', id);
+  return row ? serializeCustomer(row, user) : null;
+}
+
+export function createRejection(userId, violation, changes = null) {
+  return {
+    userId,
+    params: {},
+    reason: null,
+    ...violation,
+    changes,
+    rejectedAt: new Date().toISOString(),
+  };
+}
+
+function findTaxIdViolation(database, customerId, taxId) {
+  if (!isValidTaxId(taxId)) {
+    return {code: 'tax_id_invalid'};
+  }
+  const duplicate = database
+    .list('customer')
+    .find(
+      row =>
+        row.id !== customerId &&
+        row.taxId === taxId &&
+        !isRejectedRegistration(row),
+    );
+  if (!duplicate) {
+    return null;
+  }
+  return {
+    code: 'tax_id_duplicate',
+    params: {
+      customerId: duplicate.id,
+      customerName: getCustomerName(duplicate),
+    },
+  };
+}
+
+/** Checks only the fields present in `changes`. */
+function findViolation(database, user, customerId, changes) {
+  const taxIdViolation =
+    'taxId' in changes
+      ? findTaxIdViolation(database, customerId, changes.taxId ?? '')
+      : null;
+  if (taxIdViolation) {
+    return taxIdViolation;
+  }
+  if (
+    changes.priceTableId &&
+    !user.allowedPriceTableIds.includes(changes.priceTableId)
+  ) {
+    return {code: 'price_table_not_allowed'};
+  }
+  return null;
+}
+
+function saveRegistration(database, user, id, values) {
+  const violation = findViolation(database, user, id, values);
+  const createdBy = database.get('customer', id)?.createdBy ?? user.id;
+  const rejection = violation && createRejection(user.id, violation);
+  database.save(
+    'customer',
+    createCustomerRow({id, ...values, createdBy, rejection}),
+  );
+  return violation;
+}
+
+function saveEdit(database, user, row, {erpVersion, ...values}) {
+  const changes = Object.fromEntries(
+    Object.entries(values).filter(([field, value]) => value !== row[field]),
+  );
+  const isStale = (erpVersion ?? 0) !== row.erpVersion;
+  const violation = isStale
+    ? {code: 'customer_changed_in_erp'}
+    : findViolation(database, user, row.id, changes);
+  if (violation) {
+    database.save('customer', {
+      id: row.id,
+      rejection: createRejection(user.id, violation, changes),
+    });
+  } else {
+    database.save('customer', {
+      id: row.id,
+      rejection: null,
+      pendingEdit: {userId: user.id, changes},
+    });
+  }
+  return violation;
+}
+
+/** Applies one outbox entry. Returns the `{code, params}` that rejects it, or null. */
+export function pushCustomer(database, user, {recordId, op, payload}) {
+  const {data} = payloadSchema.safeParse(payload);
+  if (op !== 'upsert' || !data) {
+    return {code: 'invalid_payload'};
+  }
+  const {erpVersion, ...values} = {
+    ...data,
+    taxId: data.taxId && normalizeTaxId(data.taxId),
+  };
+  const row = database.get('customer', recordId);
+  if (row?.erpCode) {
+    return saveEdit(database, user, row, {...values, erpVersion});
+  }
+  return saveRegistration(database, user, recordId, values);
+}

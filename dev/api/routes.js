@@ -1,0 +1,164 @@
+import {readFileSync} from 'node:fs';
+import {findPicture} from '../data/pictures';
+import {findCustomer, pushCustomer} from './customers';
+import {HttpError} from './HttpError';
+import {findOwnOrder, pushOrder} from './orders';
+import {
+  getStatus,
+  pullPage,
+  serializeCompany,
+  serializeMirrorEmail,
+  serializeUser,
+} from './pull';
+
+const MAX_PUSH_ENTRY_COUNT = 100;
+
+const PUSH_HANDLERS = {
+  customer: {applyEntry: pushCustomer, findRecord: findCustomer},
+  order: {applyEntry: pushOrder, findRecord: findOwnOrder},
+};
+
+function signIn({body}, {database, sessions}) {
+  const {user, tokens} = sessions.signIn(body);
+  return {
+    body: {
+      ...tokens,
+      user: serializeUser(database, user),
+      company: serializeCompany(database),
+    },
+  };
+}
+
+function signOut({body}, {sessions}) {
+  sessions.signOut(body.refreshToken);
+  return {status: 204};
+}
+
+/** Applies `entry` once per (user, entry id). A repeat replays the outcome with the current record. */
+function pushEntry(api, user, entry) {
+  const {database} = api;
+  const {applyEntry, findRecord} = PUSH_HANDLERS[entry.entity];
+  const outcomeId = `${user.id}/${entry.id}`;
+  if (!database.get('pushOutcome', outcomeId)) {
+    if (api.failingRecordIds.has(entry.recordId)) {
+      return {
+        id: entry.id,
+        status: 'failed',
+        code: 'internal_error',
+        params: {},
+        reason: null,
+        erpNumber: null,
+        record: null,
+      };
+    }
+    database.save('pushOutcome', {
+      id: outcomeId,
+      violation: applyEntry(database, user, entry),
+    });
+  }
+  const {violation} = database.get('pushOutcome', outcomeId);
+  const record = findRecord(database, user, entry.recordId);
+  return {
+    id: entry.id,
+    status: violation ? 'rejected' : 'uploaded',
+    code: violation?.code ?? null,
+    params: violation?.params ?? {},
+    reason: null,
+    erpNumber: record?.erpNumber ?? null,
+    record,
+  };
+}
+
+function pushEntries({user, body}, api) {
+  if (body.entries.length > MAX_PUSH_ENTRY_COUNT) {
+    throw new HttpError(413, 'payload_too_large');
+  }
+  const results = body.entries.map(entry => pushEntry(api, user, entry));
+  api.runWorker();
+  return {body: {results}};
+}
+
+function queueMirrorEmail({user, params, headers, body}, api) {
+  const {database} = api;
+  const order = findOwnOrder(database, user, params.id);
+  if (!order || order.status === 'draft') {
+    throw new HttpError(404, 'not_found');
+  }
+  const id = headers['idempotency-key'];
+  const mirrorEmail =
+    database.get('mirrorEmail', id) ??
+    database.save('mirrorEmail', {
+      id,
+      sellerId: user.id,
+      orderId: order.id,
+      to: body.to,
+      status: 'queued',
+      failureCode: null,
+      createdAt: new Date().toISOString(),
+      sentAt: null,
+    });
+  api.runWorker();
+  return {status: 202, body: serializeMirrorEmail(mirrorEmail)};
+}
+
+function getOrder({user, params}, {database}) {
+  const order = database.get('order', params.id);
+  const isVisibleToManager =
+    user.role === 'manager' && order?.status !== 'draft';
+  if (!order || !(order.sellerId === user.id || isVisibleToManager)) {
+    throw new HttpError(404, 'not_found');
+  }
+  return {body: order};
+}
+
+function listOtherSellersOrders({user, params}, {database}) {
+  const orders = database
+    .list('order')
+    .filter(
+      order =>
+        order.customerId === params.id &&
+        order.sellerId !== user.id &&
+        order.status !== 'draft',
+    )
+    .sort((a, b) => b.submittedAt.localeCompare(a.submittedAt))
+    .map(({id, erpNumber, submittedAt, total, status}) => ({
+      id,
+      erpNumber,
+      submittedAt,
+      total,
+      status,
+    }));
+  return {body: {orders}};
+}
+
+function getMedia({params}) {
+  const picture = findPicture(params.key);
+  if (!picture) {
+    throw new HttpError(404, 'not_found');
+  }
+  return {body: readFileSync(picture.path), contentType: picture.contentType};
+}
+
+// A handler takes `({user, params, query, headers, body}, api)` and returns
+// `{status, body, contentType}`, where the defaults are 200 and JSON.
+export const PUBLIC_ROUTES = {
+  'POST /auth/login': signIn,
+  'POST /auth/refresh': ({body}, {sessions}) => ({
+    body: sessions.refresh(body.refreshToken),
+  }),
+  'POST /auth/logout': signOut,
+};
+
+export const AUTHENTICATED_ROUTES = {
+  'GET /sync/status': ({user}, {database}) => ({
+    body: getStatus(database, user),
+  }),
+  'GET /sync/pull': ({user, query}, {database, pageSize}) => ({
+    body: pullPage(database, user, query, pageSize),
+  }),
+  'POST /sync/push': pushEntries,
+  'POST /orders/:id/mirror-email': queueMirrorEmail,
+  'GET /orders/:id': getOrder,
+  'GET /customers/:id/orders': listOtherSellersOrders,
+  'GET /media/:key': getMedia,
+};
