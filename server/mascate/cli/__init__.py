@@ -1,0 +1,14 @@
+import typer
+
+from mascate.cli import companies, database, erp, openapi
+
+app = typer.Typer(
+    help="Operate a Mascate server.",
+    no_args_is_help=True,
+    add_completion=False,
+    pretty_exceptions_enable=False,
+)
+app.add_typer(database.app)
+app.add_typer(companies.app, name="company")
+app.add_typer(erp.app, name="erp")
+app.add_typer(openapi.app)

@@ -1,0 +1,151 @@
+"""Tests share one migrated database of their own, whose rows are deleted after each test."""
+
+import os
+from contextlib import ExitStack, contextmanager
+from uuid import uuid4
+
+import pytest
+from fastapi.testclient import TestClient
+from sqlalchemy import create_engine, make_url, text
+
+from mascate.auth.hashing import password_context
+from mascate.auth.service import start_auth_session
+from mascate.database import get_engine, open_session
+from mascate.main import create_app
+from mascate.migrations import upgrade_database
+from mascate.models import load_metadata
+from mascate.redis_client import get_redis
+from mascate.settings import get_settings
+from mascate.users.models import Role, User
+from mascate.worker import celery_app
+from tests import factories
+
+SERVER_URL = make_url(os.environ.get("DATABASE_URL", "postgresql:///postgres"))
+
+
+@contextmanager
+def create_temporary_database():
+    name = f"mascate_test_{uuid4().hex}"
+    admin_url = SERVER_URL.set(drivername="postgresql+psycopg", database="postgres")
+    admin_engine = create_engine(admin_url, isolation_level="AUTOCOMMIT")
+    with admin_engine.connect() as connection:
+        connection.execute(text(f"CREATE DATABASE {name}"))
+        try:
+            yield SERVER_URL.set(database=name).render_as_string(hide_password=False)
+        finally:
+            connection.execute(text(f"DROP DATABASE {name} WITH (FORCE)"))
+    admin_engine.dispose()
+
+
+@pytest.fixture(scope="session", autouse=True)
+def environment(tmp_path_factory):
+    with create_temporary_database() as database_url:
+        os.environ.update(
+            DATABASE_URL=database_url,
+            REDIS_URL=os.environ.get("REDIS_URL", "redis://127.0.0.1:6379"),
+            REDIS_KEY_PREFIX=f"mascate-test-{uuid4().hex}:",
+            SIGNING_KEY=uuid4().hex,
+            ENCRYPTION_KEY=uuid4().hex,
+            PUBLIC_URL="https://mascate.example.com",
+            MEDIA_DIRECTORY=str(tmp_path_factory.mktemp("media")),
+            SMTP_HOST="127.0.0.1",
+            SMTP_SECURITY="none",
+            MAIL_FROM="orders@mascate.example.com",
+        )
+        password_context.update(bcrypt_sha256__rounds=4)
+        upgrade_database()
+        yield
+        get_engine().dispose()
+
+
+@pytest.fixture(autouse=True)
+def delete_stored_data(environment):
+    yield
+    with get_engine().begin() as connection:
+        for table in reversed(load_metadata().sorted_tables):
+            connection.execute(table.delete())
+    redis = get_redis()
+    for key in redis.scan_iter(f"{get_settings().redis_key_prefix}*", count=1000):
+        redis.delete(key)
+
+
+@pytest.fixture(autouse=True)
+def enqueued_tasks(environment, monkeypatch):
+    """Collects `(task name, arguments)` in place of the broker."""
+    tasks = []
+    monkeypatch.setattr(
+        celery_app, "send_task", lambda name, args=(), *_, **__: tasks.append((name, tuple(args)))
+    )
+    return tasks
+
+
+@pytest.fixture
+def override_settings(monkeypatch):
+    def override(**values):
+        for name, value in values.items():
+            monkeypatch.setattr(get_settings(), name, value)
+
+    return override
+
+
+@pytest.fixture
+def session(delete_stored_data):
+    with open_session() as session:
+        yield session
+        session.rollback()
+
+
+@pytest.fixture(scope="session")
+def app(environment):
+    return create_app()
+
+
+@pytest.fixture
+def create_client(app, delete_stored_data):
+    """Returns a function that creates an API client, signed in as `user` if one is given."""
+    with ExitStack() as stack:
+
+        def create(user=None):
+            client = stack.enter_context(TestClient(app))
+            if user:
+                with open_session() as session:
+                    tokens = start_auth_session(session, session.get_one(User, user.id))
+                client.headers["Authorization"] = f"Bearer {tokens.access_token}"
+            return client
+
+        yield create
+
+
+@pytest.fixture
+def company():
+    return factories.create_company()
+
+
+@pytest.fixture
+def price_table(company):
+    return factories.create_price_table(company)
+
+
+@pytest.fixture
+def seller(company, price_table):
+    return factories.create_user(company, allowed_price_table_ids=[price_table.id])
+
+
+@pytest.fixture
+def manager(company):
+    return factories.create_user(company, role=Role.MANAGER, name="Marina Costa")
+
+
+@pytest.fixture
+def client(create_client):
+    return create_client()
+
+
+@pytest.fixture
+def seller_client(create_client, seller):
+    return create_client(seller)
+
+
+@pytest.fixture
+def manager_client(create_client, manager):
+    return create_client(manager)
