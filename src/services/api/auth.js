@@ -1,0 +1,19 @@
+import {readBody} from './ApiError';
+
+const ANONYMOUS = {isAnonymous: true};
+
+const hasTokens = body => body.accessToken && body.refreshToken;
+
+export async function logIn(api, {email, password}) {
+  const response = await api.post('/auth/login', {email, password}, ANONYMOUS);
+  return readBody(response, hasTokens);
+}
+
+export async function refreshTokens(api, refreshToken) {
+  const response = await api.post('/auth/refresh', {refreshToken}, ANONYMOUS);
+  return readBody(response, hasTokens);
+}
+
+export async function logOut(api, refreshToken) {
+  await api.post('/auth/logout', {refreshToken}, ANONYMOUS);
+}

@@ -1,0 +1,29 @@
+import {readBody} from './ApiError';
+
+export async function getSyncStatus(api, signal) {
+  const response = await api.get('/sync/status', {signal});
+  return readBody(response, body => body.user && body.entities && body.prices);
+}
+
+/** `params` is `{entity, since, priceTableId}`. */
+export async function pullPage(api, params, signal) {
+  const response = await api.get('/sync/pull', {params, signal});
+  return readBody(
+    response,
+    body => Array.isArray(body.records) && typeof body.cursor === 'string',
+  );
+}
+
+/** Returns one result for each of `entries`, in the same order. */
+export async function pushEntries(api, entries, signal) {
+  const response = await api.post('/sync/push', {entries}, {signal});
+  const findResult = (body, {id}) =>
+    body.results.find(result => result.id === id);
+  const body = readBody(
+    response,
+    data =>
+      Array.isArray(data.results) &&
+      entries.every(entry => findResult(data, entry)),
+  );
+  return entries.map(entry => findResult(body, entry));
+}

@@ -1,0 +1,52 @@
+import {getOrderTimestamp} from '../../domain/orderStatus';
+import {normalizeSearchText} from '../../domain/search';
+
+const MS_PER_DAY = 24 * 60 * 60 * 1000;
+export const RECENT_ORDER_AGE_MS = 8 * MS_PER_DAY;
+const REJECTION_AGE_MS = 30 * MS_PER_DAY;
+
+/**
+ * `searchText` is the normalized name, code and category between tabs. A tab
+ * sorts before any other character, so it also orders items by name.
+ */
+export function summarizeItem({id, erpCode, name, category, unit, photoKeys}) {
+  const searchText = [name, erpCode, category ?? '']
+    .map(normalizeSearchText)
+    .join('\t');
+  return {
+    id,
+    erpCode,
+    name,
+    category,
+    unit,
+    photoKey: photoKeys[0] ?? null,
+    searchText,
+  };
+}
+
+export function summarizeOrder({lines, notes, ...summary}) {
+  return {...summary, lineCount: lines.length};
+}
+
+export function selectRejectedCustomers(customers) {
+  return customers.filter(customer => customer.syncState === 'rejected');
+}
+
+/** The summaries that Home needs: drafts, recent orders and recent rejections. */
+export function selectCurrentOrders(summaries) {
+  // Bounded by the server's time, so a clock set ahead does not evict orders.
+  const serverTime = summaries.reduce(
+    (latest, summary) => Math.max(latest, Date.parse(summary.updatedAt)),
+    0,
+  );
+  const now = Math.min(Date.now(), serverTime);
+  return summaries.filter(summary => {
+    if (summary.status === 'draft') {
+      return true;
+    }
+    if (summary.status === 'rejected' || summary.replacesOrderId) {
+      return now - Date.parse(summary.updatedAt) <= REJECTION_AGE_MS;
+    }
+    return now - Date.parse(getOrderTimestamp(summary)) <= RECENT_ORDER_AGE_MS;
+  });
+}
