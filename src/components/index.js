@@ -14,6 +14,7 @@ export {DetailRow} from './DetailRow/DetailRow';
 export {Divider} from './Divider/Divider';
 export {EmptyState} from './EmptyState/EmptyState';
 export {ErrorState} from './ErrorState/ErrorState';
+export {ExpandableList} from './ExpandableList/ExpandableList';
 export {FittedAmount} from './FittedAmount/FittedAmount';
 export {FormTextField} from './FormTextField/FormTextField';
 export {Header} from './Header/Header';

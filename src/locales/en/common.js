@@ -16,6 +16,7 @@ export const common = {
   remove: 'Remove',
   retry: 'Try again',
   save: 'Save',
+  showMore: 'Show more ({{hiddenCount}})',
   showPassword: 'Show password',
   syncNow: 'Sync now',
   today: 'Today',

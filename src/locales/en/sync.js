@@ -1,1 +1,46 @@
-export const sync = {};
+export const sync = {
+  title: 'Sync',
+  lastSync: 'Last sync: {{day}}, {{time}}',
+  waitingTitle: 'Waiting to go out',
+  nothingWaiting:
+    'Nothing is waiting to go out. Mascate syncs by itself whenever there is a connection.',
+  status: {
+    syncing: 'Syncing',
+    pending_one: '{{count}} pending upload',
+    pending_other: '{{count}} pending uploads',
+    offline: 'Offline',
+    failed: 'Sync failed',
+    upToDate: 'Up to date',
+  },
+  progress: {
+    label: 'Sync progress',
+    starting: 'Connecting',
+    item: 'Catalog',
+    stock: 'Stock',
+    price: 'Prices',
+    priceTable: 'Price tables',
+    paymentTerm: 'Payment terms',
+    policy: 'Commercial policies',
+    customer: 'Customers',
+    openAccount: 'Open accounts',
+    order: 'Orders',
+    mirrorEmail: 'E-mails',
+  },
+  uploadKind: {
+    order: 'Order',
+    customer: 'Customer',
+    mirrorEmail: 'E-mail',
+    deletedDraft: 'Discarded draft',
+  },
+  uploadState: {
+    waiting: 'Goes out with the next sync.',
+    waitingForConnection: 'Will send on reconnect.',
+    waitingForDependency: 'Waits for an earlier upload in this list.',
+    retrying: 'Next attempt: {{time}}.',
+    exhausted: 'Automatic attempts ran out. Tap Sync now.',
+  },
+  errors: {
+    network_error: 'The server could not be reached.',
+    unexpected_response: 'The server did not answer as expected.',
+  },
+};

@@ -16,6 +16,7 @@ export const common = {
   remove: 'Remover',
   retry: 'Tentar de novo',
   save: 'Salvar',
+  showMore: 'Mostrar mais ({{hiddenCount}})',
   showPassword: 'Mostrar senha',
   syncNow: 'Sincronizar agora',
   today: 'Hoje',

@@ -1,0 +1,58 @@
+import {observer} from 'mobx-react-lite';
+import {useCallback} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  Badge,
+  ExpandableList,
+  IconTile,
+  ListRow,
+  Notice,
+  SectionTitle,
+} from '../../components';
+import {useErrorMessage} from '../../hooks/useErrorMessage';
+import {useLoad} from '../../hooks/useLoad';
+import {useStores} from '../../hooks/useStores';
+import {useOrderActions} from '../orders/useOrderActions';
+
+export const DueCustomerList = observer(function DueCustomerList() {
+  const {t} = useTranslation('home');
+  const {purchaseHistory} = useStores();
+  const {repeatOrder} = useOrderActions();
+  const getErrorMessage = useErrorMessage();
+  const {error, retry} = useLoad(
+    useCallback(() => purchaseHistory.loadDueCustomers(), [purchaseHistory]),
+  );
+
+  if (error) {
+    return (
+      <Notice
+        message={getErrorMessage(error)}
+        action={{label: t('common:retry'), onPress: retry}}
+      />
+    );
+  }
+  if (purchaseHistory.dueCustomers.length === 0) {
+    return null;
+  }
+  return (
+    <>
+      <SectionTitle title={t('due.title')} />
+      <ExpandableList
+        items={purchaseHistory.dueCustomers}
+        renderItem={dueCustomer => (
+          <ListRow
+            key={dueCustomer.customerId}
+            leading={<IconTile icon="clock" tone="warning" />}
+            title={dueCustomer.customerName}
+            subtitle={t('due.interval', {
+              count: dueCustomer.daysSinceLastOrder,
+              usualDays: dueCustomer.usualIntervalDays,
+            })}
+            trailing={<Badge tone="primary" label={t('due.repeat')} />}
+            onPress={() => repeatOrder(dueCustomer.lastOrderId)}
+          />
+        )}
+      />
+    </>
+  );
+});
