@@ -26,6 +26,8 @@ export const BRAND_SWATCHES = {
 };
 
 const SHARED_COLORS = {
+  // Logos are designed for paper, so they stay on white in dark mode.
+  logoBackground: WHITE,
   onInverse: WHITE,
   onInverseSecondary: '#C9CEDC',
   successFill: '#0B7A43',

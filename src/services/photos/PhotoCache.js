@@ -45,8 +45,11 @@ export class PhotoCache {
     return this.#pendingLoads.get(path);
   }
 
-  async readPhoto(photo) {
-    return this.#files.readFile(this.#getPath(photo));
+  /** The photo's bytes, or null when it is not cached. */
+  async readCachedPhoto(photo) {
+    const path = this.#getPath(photo);
+    const isCached = (await this.#files.findUri(path)) !== null;
+    return isCached ? this.#files.readFile(path) : null;
   }
 
   /**
