@@ -10,18 +10,15 @@ import {
 } from 'react-native-safe-area-context';
 import {ConfirmProvider, ToastHost} from './components';
 import {FormattersProvider} from './hooks/useFormatters';
-import {StoreProvider, useServices, useStores} from './hooks/useStores';
+import {StoreProvider, useStores} from './hooks/useStores';
 import {i18n} from './locales/i18n';
-import {resolveLanguage} from './locales/languages';
 import {ThemeProvider} from './theme';
 
 /** Applies the company's colours and currency, and the user's language. */
 const AppearanceProviders = observer(function AppearanceProviders({children}) {
-  const {locale} = useServices();
   const {session, preferences} = useStores();
   const isDark = useColorScheme() === 'dark';
-  const language =
-    preferences.language ?? resolveLanguage(locale.getLanguageTag());
+  const language = preferences.resolvedLanguage;
 
   useLayoutEffect(() => {
     i18n.changeLanguage(language);

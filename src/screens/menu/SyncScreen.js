@@ -91,7 +91,7 @@ const UploadState = observer(function UploadState({upload}) {
       </Text>
       {upload.lastError ? (
         <Text variant="caption" color="textSecondary">
-          {getErrorMessage({code: upload.lastError})}
+          {getErrorMessage(upload.lastError)}
         </Text>
       ) : null}
     </>

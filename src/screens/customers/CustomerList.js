@@ -1,0 +1,47 @@
+import {useScrollToTop} from '@react-navigation/native';
+import {FlashList} from '@shopify/flash-list';
+import {useRef} from 'react';
+import {
+  Avatar,
+  CardListItem,
+  listContentStyle,
+  ListRow,
+} from '../../components';
+import {getCustomerName} from '../../domain/customer';
+import {formatTaxId} from '../../domain/taxId';
+import {usePullToSync} from '../../hooks/usePullToSync';
+import {CustomerStatusBadge} from './CustomerStatusBadge';
+
+export function CustomerList({customers, onSelect}) {
+  const {onRefresh, isRefreshing} = usePullToSync();
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={customers}
+      keyExtractor={customer => customer.id}
+      contentContainerStyle={listContentStyle}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      maintainVisibleContentPosition={{disabled: true}}
+      onRefresh={onRefresh}
+      refreshing={isRefreshing}
+      renderItem={({item: customer, index}) => (
+        <CardListItem
+          isFirst={index === 0}
+          isLast={index === customers.length - 1}
+        >
+          <ListRow
+            leading={<Avatar name={getCustomerName(customer)} />}
+            title={getCustomerName(customer)}
+            subtitle={formatTaxId(customer.taxId ?? '')}
+            trailing={<CustomerStatusBadge customer={customer} />}
+            onPress={() => onSelect(customer)}
+          />
+        </CardListItem>
+      )}
+    />
+  );
+}
