@@ -50,6 +50,10 @@ export function findPriceTableViolation({priceTable, user, today}) {
   return null;
 }
 
+function findEmptyOrderViolation(lines) {
+  return lines.length === 0 ? createViolation('order_empty') : null;
+}
+
 export function findLineCountViolation(lines) {
   if (lines.length > MAX_LINE_COUNT) {
     return createViolation('too_many_lines', {maxLineCount: MAX_LINE_COUNT});
@@ -57,10 +61,7 @@ export function findLineCountViolation(lines) {
   return null;
 }
 
-function findSizeViolation({lines, notes}) {
-  if (lines.length === 0) {
-    return createViolation('order_empty');
-  }
+export function findNotesViolation(notes) {
   if (notes.length > MAX_NOTES_LENGTH) {
     return createViolation('notes_too_long', {maxLength: MAX_NOTES_LENGTH});
   }
@@ -149,7 +150,8 @@ export function findOrderViolation(order, context) {
     findCustomerViolation(context.customer) ??
     findPriceTableViolation(context) ??
     findLineCountViolation(order.lines) ??
-    findSizeViolation(order) ??
+    findEmptyOrderViolation(order.lines) ??
+    findNotesViolation(order.notes) ??
     findFirstLineViolation(order.lines, context) ??
     findPaymentTermViolation(order, context) ??
     findTotalViolation(order, context)

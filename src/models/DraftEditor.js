@@ -37,6 +37,12 @@ export class DraftEditor {
       isReady: computed,
       customerId: computed,
       priceTableId: computed,
+      paymentTermId: computed,
+      notes: computed,
+      isSubmitted: computed,
+      changedPriceCount: computed,
+      unavailableItemIds: computedStruct,
+      amountOverCredit: computed,
       order: computed,
       itemIds: computedStruct,
       linesByItemId: computed,
@@ -58,6 +64,19 @@ export class DraftEditor {
 
   get priceTableId() {
     return this.draft?.priceTableId ?? null;
+  }
+
+  get paymentTermId() {
+    return this.draft?.paymentTermId ?? null;
+  }
+
+  get notes() {
+    return this.draft?.notes ?? '';
+  }
+
+  get isSubmitted() {
+    const storedOrder = this.stores.orders.getOrder(this.orderId);
+    return Boolean(storedOrder) && storedOrder.status !== 'draft';
   }
 
   get isReady() {
@@ -102,6 +121,24 @@ export class DraftEditor {
 
   get linesByItemId() {
     return new Map(this.order?.lines.map(line => [line.itemId, line]));
+  }
+
+  get changedPriceCount() {
+    const lines = this.order?.lines ?? [];
+    return lines.filter(line => line.previousUnitPrice !== null).length;
+  }
+
+  get unavailableItemIds() {
+    return this.itemIds.filter(
+      itemId => !this.getPrice(this.priceTableId, itemId),
+    );
+  }
+
+  get amountOverCredit() {
+    if (this.availableCredit === null || this.itemIds.length === 0) {
+      return 0;
+    }
+    return Math.max(this.order.total - this.availableCredit, 0);
   }
 
   get ruleContext() {

@@ -36,6 +36,21 @@ export class DraftStore {
     return this.editorsByOrderId.get(orderId);
   }
 
+  /** Loads the draft and makes it the active order. */
+  async openDraft(orderId) {
+    const editor = this.getEditor(orderId);
+    await editor.load();
+    if (editor.draft) {
+      await this.stores.orders.setActiveOrderId(orderId);
+    }
+  }
+
+  /** Stores the draft at current prices and leaves no order active. */
+  async closeDraft(orderId) {
+    await this.getEditor(orderId).edit(draft => draft);
+    await this.stores.orders.setActiveOrderId(null);
+  }
+
   /** Reuses the customer's draft that has no lines, so retries leave no clutter. */
   async startOrder(customer) {
     const {orders} = this.stores;

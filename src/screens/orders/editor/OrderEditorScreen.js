@@ -1,0 +1,78 @@
+import {observer} from 'mobx-react-lite';
+import {useCallback, useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Header, Screen, useConfirm} from '../../../components';
+import {useErrorToast} from '../../../hooks/useErrorToast';
+import {useLoad} from '../../../hooks/useLoad';
+import {useStores} from '../../../hooks/useStores';
+import {ROUTES} from '../../../navigation/routes';
+import {OrderPlaceholder} from '../OrderPlaceholder';
+import {LineList} from './LineList';
+import {SubmitBar} from './SubmitBar';
+
+export const OrderEditorScreen = observer(function OrderEditorScreen({
+  navigation,
+  route,
+}) {
+  const {orderId} = route.params;
+  const {t} = useTranslation('orders');
+  const {drafts, orders} = useStores();
+  const confirm = useConfirm();
+  const showError = useErrorToast();
+  const editor = drafts.getEditor(orderId);
+  const {isSubmitted} = editor;
+  const loadState = useLoad(
+    useCallback(() => drafts.openDraft(orderId), [drafts, orderId]),
+  );
+
+  useEffect(() => {
+    if (isSubmitted) {
+      navigation.replace(ROUTES.orderDetail, {orderId});
+    }
+  }, [isSubmitted, navigation, orderId]);
+
+  async function discardDraft() {
+    const isConfirmed = await confirm({
+      title: t('editor.discardTitle'),
+      message: t('editor.discardMessage', {
+        customerName: editor.draft.customerName,
+      }),
+      confirmLabel: t('common:discard'),
+      cancelLabel: t('editor.keepOrder'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      navigation.goBack();
+      await orders.deleteDraft(orderId).catch(showError);
+    }
+  }
+
+  if (!editor.isReady) {
+    const isMissing = !loadState.isLoading && !isSubmitted && !editor.draft;
+    return (
+      <OrderPlaceholder
+        title={t('newOrder')}
+        {...loadState}
+        isLoading={!isMissing}
+      />
+    );
+  }
+  return (
+    <Screen
+      isScrollable={false}
+      header={
+        <Header
+          title={t('newOrder')}
+          action={{
+            label: t('common:discard'),
+            onPress: discardDraft,
+            isDestructive: true,
+          }}
+        />
+      }
+      footer={<SubmitBar editor={editor} />}
+    >
+      <LineList editor={editor} />
+    </Screen>
+  );
+});
