@@ -1,0 +1,3 @@
+<resources>
+    <color name="background">#10131C</color>
+</resources>
