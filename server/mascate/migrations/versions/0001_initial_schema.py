@@ -52,6 +52,75 @@ def upgrade() -> None:
         ),
     )
     op.create_table(
+        "erp_connections",
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("encrypted_settings", sa.Text(), nullable=False),
+        sa.Column("paused_until", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("import_requested_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "last_import", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_erp_connections_company_id")
+        ),
+        sa.PrimaryKeyConstraint("company_id", name=op.f("pk_erp_connections")),
+    )
+    op.create_table(
+        "erp_submission_attempts",
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "entity",
+            sa.Enum(
+                "priceTable",
+                "paymentTerm",
+                "policy",
+                "item",
+                "stock",
+                "price",
+                "customer",
+                "openAccount",
+                "order",
+                "mirrorEmail",
+                name="entity",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("record_id", sa.Uuid(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "failure_code",
+            sa.Enum(
+                "erp_unavailable",
+                "erp_timeout",
+                "erp_bad_credentials",
+                "erp_invalid_response",
+                "erp_setup_incomplete",
+                "erp_feed_empty",
+                "erp_feed_truncated",
+                "erp_feed_endless",
+                "erp_internal_error",
+                name="failurecode",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "first_sent_values",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_erp_submission_attempts_company_id")
+        ),
+        sa.PrimaryKeyConstraint(
+            "company_id", "entity", "record_id", name=op.f("pk_erp_submission_attempts")
+        ),
+    )
+    op.create_table(
         "items",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
         sa.Column("erp_code", sa.Text(), nullable=False),
@@ -602,5 +671,7 @@ def downgrade() -> None:
     op.drop_table("payment_terms")
     op.drop_index(op.f("ix_items_company_id_updated_at_id"), table_name="items")
     op.drop_table("items")
+    op.drop_table("erp_submission_attempts")
+    op.drop_table("erp_connections")
     op.drop_table("commercial_policies")
     op.drop_table("companies")
