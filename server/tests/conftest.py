@@ -20,6 +20,8 @@ from mascate.users.models import Role, User
 from mascate.worker import celery_app
 from tests import factories
 
+pytest_plugins = ["tests.smtp_server"]
+
 SERVER_URL = make_url(os.environ.get("DATABASE_URL", "postgresql:///postgres"))
 
 

@@ -3,10 +3,11 @@ from typing import Annotated
 from pydantic import Field
 
 from mascate.companies.schemas import CompanyRecord
-from mascate.schemas import Schema, SingleLineText, Text
+from mascate.schemas import Email, Schema, SingleLineText, Text
 from mascate.users.schemas import UserRecord
 
 Secret = Annotated[Text, Field(max_length=1024)]
+NewPassword = Annotated[Text, Field(min_length=8, max_length=128)]
 
 
 class LoginRequest(Schema):
@@ -26,3 +27,27 @@ class TokenPair(Schema):
 class AuthResponse(TokenPair):
     user: UserRecord
     company: CompanyRecord
+
+
+class LinkRequest(Schema):
+    token: Secret
+
+
+class LinkOwner(Schema):
+    name: str
+    email: str
+    company_name: str
+    primary_color: str
+
+
+class SetPasswordRequest(LinkRequest):
+    password: NewPassword
+
+
+class ForgotPasswordRequest(Schema):
+    email: Email
+
+
+class ChangePasswordRequest(Schema):
+    current_password: Secret
+    new_password: NewPassword

@@ -26,10 +26,15 @@ def calculate_session_expiry() -> datetime:
     return get_current_time() + timedelta(days=get_settings().session_lifetime_days)
 
 
-def verify_credentials(session: Session, email: str, password: str) -> User:
-    user = session.scalar(
+def find_account(session: Session, email: str) -> User | None:
+    """Return the one user, across companies, who can sign in with `email`."""
+    return session.scalar(
         select(User).where(User.email == email, User.active, User.password_hash.is_not(None))
     )
+
+
+def verify_credentials(session: Session, email: str, password: str) -> User:
+    user = find_account(session, email)
     is_password_correct = verify_password(password, user.password_hash if user else None)
     if user is None or not is_password_correct:
         raise InvalidCredentialsError("The e-mail address or password is incorrect")
