@@ -1,0 +1,142 @@
+"""Sends registrations and edits to the ERP."""
+
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from mascate.catalog.models import PriceTable
+from mascate.customers.models import Customer, CustomerEdit
+from mascate.database import open_session
+from mascate.erp.connections import open_company_connector
+from mascate.erp.customer_values import (
+    TEXT_COLUMNS,
+    build_erp_values,
+    complete_registration,
+    find_differences,
+    get_editable_values,
+    get_pending_edits,
+    set_rejection,
+    set_values,
+)
+from mascate.erp.errors import ErpConflictError, ErpError, ErpRejectionError
+from mascate.erp.feeds.codes import CodeIndex
+from mascate.erp.locks import LockScope, try_lock
+from mascate.erp.records import CustomerRecord, CustomerSubmission
+from mascate.erp.submissions.attempts import pop_attempt, schedule_retry, start_attempt
+from mascate.models import JsonObject
+from mascate.sync.models import Entity
+from mascate.sync.watermark import advance_watermark
+
+
+@dataclass(frozen=True)
+class CustomerRequest:
+    company_id: UUID
+    customer_id: UUID
+    # The author of the edit, or None for a registration.
+    author_id: UUID | None
+    values: JsonObject
+    submission: CustomerSubmission
+
+
+def send_customer(company_id: UUID, customer_id: UUID) -> None:
+    """Send the customer's registration, then its edits one at a time, until none is due."""
+    with try_lock(LockScope.CUSTOMER, customer_id) as is_locked:
+        while is_locked and (request := _start_request(company_id, customer_id)):
+            try:
+                with open_company_connector(company_id) as connector:
+                    record = connector.submit_customer(customer_id, request.submission)
+            except ErpRejectionError as rejection:
+                _store_rejection(request, rejection)
+            except ErpError as error:
+                schedule_retry(company_id, Entity.CUSTOMER, customer_id, error)
+                return
+            else:
+                _store_acceptance(request, record)
+
+
+def _start_request(company_id: UUID, customer_id: UUID) -> CustomerRequest | None:
+    with open_session() as session:
+        customer = session.scalar(select(Customer).filter_by(company_id=company_id, id=customer_id))
+        if customer is None:
+            return None
+        edit = next(iter(get_pending_edits(customer)), None)
+        is_registration = customer.erp_code is None and customer.reject_code is None
+        if not (is_registration or edit):
+            return None
+        attempt = start_attempt(session, company_id, Entity.CUSTOMER, customer_id)
+        if attempt is None:
+            return None
+
+        values = get_editable_values(customer) | (edit.changes if edit else {})
+        if is_registration and attempt.first_sent_values is None:
+            attempt.first_sent_values = values
+        submission = _build_submission(session, customer, values)
+        author_id = edit.author_id if edit else None
+        return CustomerRequest(company_id, customer_id, author_id, values, submission)
+
+
+def _build_submission(
+    session: Session, customer: Customer, values: JsonObject
+) -> CustomerSubmission:
+    table_id = values["price_table_id"]
+    return CustomerSubmission(
+        code=customer.erp_code,
+        base_version=customer.erp_revision,
+        price_table_code=session.get_one(PriceTable, UUID(table_id)).erp_code if table_id else None,
+        **{name: values[name] for name in TEXT_COLUMNS},
+    )
+
+
+def _store_acceptance(request: CustomerRequest, record: CustomerRecord) -> None:
+    erp_values = build_erp_values(record, CodeIndex(request.company_id))
+    with open_session() as session:
+        customer = _lock_customer(session, request)
+        attempt = pop_attempt(session, request.company_id, Entity.CUSTOMER, customer.id)
+        if request.author_id is None:
+            first_sent_values = attempt.first_sent_values if attempt else request.values
+            complete_registration(customer, erp_values, first_sent_values)
+            return
+
+        later_changes = _find_later_changes(customer, request)
+        set_values(customer, erp_values)
+        edit = _find_edit(customer, request)
+        if edit and later_changes:
+            edit.changes = later_changes
+        elif edit:
+            customer.edits.remove(edit)
+        elif later_changes:
+            customer.edits.append(CustomerEdit(author_id=request.author_id, changes=later_changes))
+
+
+def _store_rejection(request: CustomerRequest, rejection: ErpRejectionError) -> None:
+    with open_session() as session:
+        customer = _lock_customer(session, request)
+        pop_attempt(session, request.company_id, Entity.CUSTOMER, customer.id)
+        rejected_record = _find_edit(customer, request) if request.author_id else customer
+        # The rejection is of older values, so the newer ones get their own attempt.
+        if rejected_record is None or _find_later_changes(customer, request):
+            return
+        if isinstance(rejection, ErpConflictError):
+            set_rejection(rejected_record, "customer_changed_in_erp")
+        else:
+            set_rejection(rejected_record, "erp_rejected", str(rejection))
+
+
+def _lock_customer(session: Session, request: CustomerRequest) -> Customer:
+    updated_at = advance_watermark(session, request.company_id, Entity.CUSTOMER)
+    customer = session.get_one(Customer, request.customer_id)
+    customer.updated_at = updated_at
+    return customer
+
+
+def _find_edit(customer: Customer, request: CustomerRequest) -> CustomerEdit | None:
+    return next((edit for edit in customer.edits if edit.author_id == request.author_id), None)
+
+
+def _find_later_changes(customer: Customer, request: CustomerRequest) -> JsonObject:
+    """Return what the seller changed while `request` was in flight."""
+    edit = _find_edit(customer, request)
+    current_values = get_editable_values(customer) | (edit.changes if edit else {})
+    return find_differences(current_values, request.values)
