@@ -31,7 +31,7 @@ export class InMemoryApi {
     ),
   ];
 
-  constructor({company = createDemoCompany('aurora'), pageSize = 1000} = {}) {
+  constructor({company = createDemoCompany('aurora'), pageSize = 500} = {}) {
     this.pageSize = pageSize;
     loadCompany(this.database, company);
     this.erp = new InMemoryErp(this.database);

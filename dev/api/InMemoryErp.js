@@ -1,4 +1,4 @@
-import {createRejection} from './customers';
+import {createRejection, isRejectedRegistration} from './customers';
 import {createOrderRejection} from './orders';
 
 /** What the server's worker and the ERP do with pushed records. */
@@ -25,7 +25,7 @@ export class InMemoryErp {
         this.processEdit(customer);
       } else if (
         !customer.erpCode &&
-        !customer.rejection &&
+        !isRejectedRegistration(customer) &&
         !this.heldCustomerIds.includes(customer.id)
       ) {
         this.processRegistration(customer);
@@ -91,8 +91,9 @@ export class InMemoryErp {
   }
 
   processOrder({id, customerId, total}) {
-    const {erpCode, rejection} = this.database.get('customer', customerId);
-    if (!erpCode && !rejection) {
+    const customer = this.database.get('customer', customerId);
+    const {erpCode, rejection} = customer;
+    if (!erpCode && !isRejectedRegistration(customer)) {
       return;
     }
     const violation = erpCode

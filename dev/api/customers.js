@@ -24,7 +24,8 @@ const payloadSchema = z.object({
 
 /**
  * `pendingEdit` is `{userId, changes}` until the ERP takes the edit, and
- * `rejection` is `{userId, code, params, reason, rejectedAt, changes}`.
+ * `rejection` is `{userId, code, params, reason, rejectedAt, changes}`, where
+ * `changes` is null for a rejected registration.
  */
 export function createCustomerRow(values) {
   return {
@@ -40,8 +41,8 @@ export function createCustomerRow(values) {
   };
 }
 
-function isRejectedRegistration(row) {
-  return row.rejection !== null && !row.erpCode;
+export function isRejectedRegistration(row) {
+  return row.rejection?.changes === null;
 }
 
 /** The customer as `user` sees it, or null when it is hidden from that user. */
@@ -123,34 +124,38 @@ function findViolation(database, user, customerId, changes) {
 
 function saveRegistration(database, user, id, values) {
   const violation = findViolation(database, user, id, values);
-  const createdBy = database.get('customer', id)?.createdBy ?? user.id;
   const rejection = violation && createRejection(user.id, violation);
   database.save(
     'customer',
-    createCustomerRow({id, ...values, createdBy, rejection}),
+    createCustomerRow({id, ...values, createdBy: user.id, rejection}),
   );
   return violation;
 }
 
 function saveEdit(database, user, row, {erpVersion, ...values}) {
-  const changes = Object.fromEntries(
-    Object.entries(values).filter(([field, value]) => value !== row[field]),
+  const {id, pendingEdit} = row;
+  const currentValues = {...row, ...pendingEdit?.changes};
+  const changedEntries = Object.entries(values).filter(
+    ([field, value]) => value !== currentValues[field],
   );
-  const isStale = (erpVersion ?? 0) !== row.erpVersion;
+  const changes = Object.fromEntries(changedEntries);
+  const isStale =
+    changedEntries.length > 0 && (erpVersion ?? 0) !== row.erpVersion;
   const violation = isStale
     ? {code: 'customer_changed_in_erp'}
-    : findViolation(database, user, row.id, changes);
+    : findViolation(database, user, id, changes);
+  const edit = {
+    userId: user.id,
+    changes: {...pendingEdit?.changes, ...changes},
+  };
+
   if (violation) {
-    database.save('customer', {
-      id: row.id,
-      rejection: createRejection(user.id, violation, changes),
-    });
+    const rejection = createRejection(user.id, violation, edit.changes);
+    database.save('customer', {id, rejection, pendingEdit: null});
+  } else if (row.erpCode && changedEntries.length > 0) {
+    database.save('customer', {id, rejection: null, pendingEdit: edit});
   } else {
-    database.save('customer', {
-      id: row.id,
-      rejection: null,
-      pendingEdit: {userId: user.id, changes},
-    });
+    database.save('customer', {id, rejection: null, ...changes});
   }
   return violation;
 }
@@ -158,16 +163,16 @@ function saveEdit(database, user, row, {erpVersion, ...values}) {
 /** Applies one outbox entry. Returns the `{code, params}` that rejects it, or null. */
 export function pushCustomer(database, user, {recordId, op, payload}) {
   const {data} = payloadSchema.safeParse(payload);
-  if (op !== 'upsert' || !data) {
+  const row = database.get('customer', recordId);
+  if (op !== 'upsert' || !data || (row && !serializeCustomer(row, user))) {
     return {code: 'invalid_payload'};
   }
   const {erpVersion, ...values} = {
     ...data,
     taxId: data.taxId && normalizeTaxId(data.taxId),
   };
-  const row = database.get('customer', recordId);
-  if (row?.erpCode) {
-    return saveEdit(database, user, row, {...values, erpVersion});
+  if (!row || isRejectedRegistration(row)) {
+    return saveRegistration(database, user, recordId, values);
   }
-  return saveRegistration(database, user, recordId, values);
+  return saveEdit(database, user, row, {...values, erpVersion});
 }

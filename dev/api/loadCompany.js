@@ -173,8 +173,6 @@ function loadOrder(
     paymentTermId: paymentTerm.id,
     paymentTermLabel: paymentTerm.label,
     policyId: getPolicyId(policyCode),
-    erpTotal: order.erpNumber && order.total,
-    rejectParams: order.rejectCode && {},
     replacesOrderId: null,
     lines: order.lines.map(line => ({
       ...line,

@@ -1,12 +1,12 @@
 import {z} from 'zod';
-import {findCustomerPolicy} from '../../src/domain/customer';
+import {findCustomerPolicy, getCustomerName} from '../../src/domain/customer';
 import {formatLocalDate} from '../../src/domain/dates';
 import {findOrderViolation} from '../../src/domain/orderRules';
 import {
   calculateLineTotal,
   calculateOrderTotals,
 } from '../../src/domain/pricing';
-import {findCustomer} from './customers';
+import {serializeCustomer} from './customers';
 import {getPriceTableName} from './Database';
 
 const decimal = z.string().regex(/^\d+(\.\d+)?$/);
@@ -25,6 +25,7 @@ const lineSchema = z.object({
   isPriceEdited: z.boolean(),
   previousUnitPrice: cents.nullable().default(null),
   discountPct: decimal,
+  lineTotal: cents,
 });
 
 const payloadSchema = z.object({
@@ -36,7 +37,11 @@ const payloadSchema = z.object({
   paymentTermId: optionalText,
   paymentTermLabel: optionalText,
   replacesOrderId: optionalText,
+  policyId: optionalText,
   notes: z.string(),
+  subtotal: cents,
+  policyDiscountPct: decimal,
+  policyDiscount: cents,
   total: cents,
   createdAt: z.iso.datetime(),
   submittedAt: optionalText,
@@ -85,7 +90,8 @@ function serializeSubmission({
 }
 
 function createRuleContext(database, user, {customerId, priceTableId}) {
-  const customer = findCustomer(database, user, customerId);
+  const row = database.get('customer', customerId);
+  const customer = row && serializeCustomer(row, {id: row.createdBy});
   return {
     user,
     customer,
@@ -99,19 +105,12 @@ function createRuleContext(database, user, {customerId, priceTableId}) {
   };
 }
 
-function createOrder(user, id, payload, policy) {
-  const lines = payload.lines.map(line => ({
-    ...line,
-    lineTotal: calculateLineTotal(line),
-  }));
+function createOrder(user, id, payload) {
   return {
     ...payload,
-    ...calculateOrderTotals(lines, policy),
     id,
-    lines,
     sellerId: user.id,
     sellerName: user.name,
-    policyId: policy?.id ?? null,
     erpNumber: null,
     erpTotal: null,
     rejectCode: null,
@@ -122,12 +121,32 @@ function createOrder(user, id, payload, policy) {
   };
 }
 
-function findSubmissionViolation(order, submittedTotal, context) {
+/** Stores `order` with recomputed totals, or as it came with the rule that rejects it. */
+function saveSubmission(database, user, order) {
+  const context = createRuleContext(database, user, order);
+  const lines = order.lines.map(line => ({
+    ...line,
+    lineTotal: calculateLineTotal(line),
+  }));
+  const pricedOrder = {
+    ...order,
+    lines,
+    ...calculateOrderTotals(lines, context.policy),
+  };
+  const {total} = pricedOrder;
   const totalViolation =
-    order.total === submittedTotal
-      ? null
-      : {code: 'total_changed', params: {total: order.total}};
-  return findOrderViolation(order, context) ?? totalViolation;
+    total === order.total ? null : {code: 'total_changed', params: {total}};
+  const violation = findOrderViolation(pricedOrder, context) ?? totalViolation;
+  if (violation) {
+    database.save('order', {...order, ...createOrderRejection(violation)});
+    return violation;
+  }
+  database.save('order', {
+    ...pricedOrder,
+    customerName: getCustomerName(context.customer),
+    policyId: context.policy?.id ?? null,
+  });
+  return null;
 }
 
 function upsertOrder(database, user, id, payload) {
@@ -138,17 +157,12 @@ function upsertOrder(database, user, id, payload) {
       serializeSubmission(payload) === serializeSubmission(storedOrder);
     return isRepeated ? null : ALREADY_SUBMITTED;
   }
-  const context = createRuleContext(database, user, payload);
-  const order = createOrder(user, id, payload, context.policy);
-  const violation =
-    order.status === 'submitted'
-      ? findSubmissionViolation(order, payload.total, context)
-      : null;
-  database.save(
-    'order',
-    violation ? {...order, ...createOrderRejection(violation)} : order,
-  );
-  return violation;
+  const order = createOrder(user, id, payload);
+  if (order.status === 'submitted') {
+    return saveSubmission(database, user, order);
+  }
+  database.save('order', order);
+  return null;
 }
 
 function deleteDraft(database, id) {

@@ -62,7 +62,7 @@ function pushEntry(api, user, entry) {
     id: entry.id,
     status: violation ? 'rejected' : 'uploaded',
     code: violation?.code ?? null,
-    params: violation?.params ?? {},
+    params: violation ? (violation.params ?? {}) : null,
     reason: null,
     erpNumber: record?.erpNumber ?? null,
     record,
@@ -81,8 +81,11 @@ function pushEntries({user, body}, api) {
 function queueMirrorEmail({user, params, headers, body}, api) {
   const {database} = api;
   const order = findOwnOrder(database, user, params.id);
-  if (!order || order.status === 'draft') {
+  if (!order) {
     throw new HttpError(404, 'not_found');
+  }
+  if (order.status === 'draft') {
+    throw new HttpError(422, 'order_not_submitted');
   }
   const id = headers['idempotency-key'];
   const mirrorEmail =

@@ -61,6 +61,7 @@ export function createOrderHistory(templates, feeds, now) {
       ({code}) => code === customerCode,
     );
     const lines = createLines(template, priceTableCode, feeds);
+    const totals = calculateOrderTotals(lines, policy);
     const createdAt = calculateOrderTime(template, templates, now);
     const formatTimestamp = minuteCount =>
       addMinutes(createdAt, minuteCount).toISOString();
@@ -73,12 +74,14 @@ export function createOrderHistory(templates, feeds, now) {
       policyCode: policy.code,
       paymentTermCode: '30-60',
       erpNumber: isInErp ? String(FIRST_ERP_NUMBER + index) : null,
+      erpTotal: isInErp ? totals.total : null,
       status,
       rejectCode: status === 'rejected' ? 'erp_rejected' : null,
+      rejectParams: status === 'rejected' ? {} : null,
       rejectReason,
       notes,
       lines,
-      ...calculateOrderTotals(lines, policy),
+      ...totals,
       createdAt: formatTimestamp(0),
       submittedAt: status === 'draft' ? null : formatTimestamp(0),
       receivedAt: isInErp ? formatTimestamp(2) : null,

@@ -27,14 +27,13 @@ export function createTestPhone({
   return {api, network, services};
 }
 
-/** Resolves to a root store that is signed in and synced. The caller disposes of it. */
+/** Resolves to the stores, signed in and synced, and a `dispose` that the caller must call. */
 export async function startSignedInStore(services, loginKey = 'ana') {
   const {email, password} = getLogin(loginKey);
   const rootStore = new RootStore(services);
   await rootStore.start();
   await rootStore.session.signIn({email, password});
-  await when(
-    () => rootStore.sync?.hasCompletedFirstSync && !rootStore.sync.isSyncing,
-  );
-  return rootStore;
+  const {sync} = rootStore.stores;
+  await when(() => sync.hasCompletedFirstSync && !sync.isSyncing);
+  return {...rootStore.stores, dispose: () => rootStore.dispose()};
 }
