@@ -5,4 +5,8 @@ module.exports = {
     '@babel/plugin-transform-export-namespace-from',
     'react-native-worklets/plugin',
   ],
+  env: {
+    // Jest runs CommonJS, where `import()` is not available.
+    test: {plugins: ['@babel/plugin-transform-dynamic-import']},
+  },
 };

@@ -5,6 +5,7 @@ const UNTRANSPILED_PACKAGES = [
   'standard-navigation',
   '@shopify/flash-list',
   '@dr.pogodin',
+  '@exodus/bytes',
   'iconsax-react-nativejs',
   'cpf-cnpj-validator',
   'uuid',

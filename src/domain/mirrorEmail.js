@@ -11,13 +11,10 @@ export const mirrorEmailSchema = z.object({
     .pipe(z.email('invalid')),
 });
 
-/** The latest e-mail to each recipient, newest first. */
+/** The latest e-mail to each recipient. `emails` is sorted newest first. */
 export function selectLatestEmails(emails) {
-  const sortedEmails = [...emails].sort(
-    (first, second) => new Date(second.createdAt) - new Date(first.createdAt),
-  );
-  return sortedEmails.filter(
-    email => sortedEmails.find(({to}) => to === email.to) === email,
+  return emails.filter(
+    email => emails.find(({to}) => to === email.to) === email,
   );
 }
 

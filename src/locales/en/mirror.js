@@ -13,7 +13,7 @@ export const mirror = {
   shareFailed:
     'The file could not be shared. Check your free space and try again.',
   invalidQuote: 'Finish this draft first',
-  orderMissing: 'This order is no longer on this phone',
+  editDraft: 'Back to the draft',
 
   order: 'Order',
   quote: 'Quote',
@@ -71,7 +71,14 @@ export const mirror = {
       sent: 'Sent {{time}}',
     },
     failures: {
-      unknown: 'Not delivered. Check the address and send again.',
+      recipient_refused:
+        'Not delivered: this address was refused. Check it and send again.',
+      message_refused: 'Not delivered: the mail server refused the message.',
+      attempts_exhausted:
+        'Not delivered: the mail server was unavailable for too long.',
+      mirror_email_limit_reached: 'Not sent: you reached today’s e-mail limit.',
+      order_not_submitted: 'Not sent: the order did not reach the company.',
+      unknown: 'Not sent. Check the address and send again.',
     },
   },
 };

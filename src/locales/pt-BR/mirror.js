@@ -13,7 +13,7 @@ export const mirror = {
   shareFailed:
     'Não foi possível compartilhar o arquivo. Confira o espaço livre e tente de novo.',
   invalidQuote: 'Termine o rascunho primeiro',
-  orderMissing: 'Este pedido não está mais neste celular',
+  editDraft: 'Voltar ao rascunho',
 
   order: 'Pedido',
   quote: 'Orçamento',
@@ -71,7 +71,15 @@ export const mirror = {
       sent: 'Enviado {{time}}',
     },
     failures: {
-      unknown: 'Não foi entregue. Confira o endereço e envie de novo.',
+      recipient_refused:
+        'Não entregue: este endereço foi recusado. Confira e envie de novo.',
+      message_refused: 'Não entregue: o servidor de e-mail recusou a mensagem.',
+      attempts_exhausted:
+        'Não entregue: o servidor de e-mail ficou fora do ar por muito tempo.',
+      mirror_email_limit_reached:
+        'Não enviado: você atingiu o limite de e-mails de hoje.',
+      order_not_submitted: 'Não enviado: o pedido não chegou à empresa.',
+      unknown: 'Não enviado. Confira o endereço e envie de novo.',
     },
   },
 };

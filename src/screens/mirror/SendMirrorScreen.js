@@ -1,75 +1,56 @@
 import {observer} from 'mobx-react-lite';
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  EmptyState,
-  ErrorState,
-  Header,
-  LoadingState,
-  Screen,
-} from '../../components';
+import {EmptyState, Header, Screen} from '../../components';
 import {useLoad} from '../../hooks/useLoad';
+import {useOrder} from '../../hooks/useOrder';
 import {useRuleMessage} from '../../hooks/useRuleMessage';
 import {useStores} from '../../hooks/useStores';
+import {OrderPlaceholder} from '../orders/OrderPlaceholder';
 import {MirrorComposer} from './MirrorComposer';
 
-function useMirrorOrder(orderId) {
-  const {orders, customers, drafts} = useStores();
-  const load = useCallback(async () => {
-    const [order] = await Promise.all([
-      orders.loadOrder(orderId),
-      customers.load(),
-    ]);
-    if (order?.status === 'draft') {
-      await drafts.getEditor(orderId).load();
-    }
-  }, [orders, customers, drafts, orderId]);
-  const loadState = useLoad(load);
+// A quote has today's prices and rules, which only the draft's editor applies.
+const QuoteScreen = observer(function QuoteScreen({orderId, navigation}) {
+  const {t} = useTranslation('mirror');
+  const getRuleMessage = useRuleMessage();
+  const editor = useStores().drafts.getEditor(orderId);
+  const loadState = useLoad(useCallback(() => editor.load(), [editor]));
 
-  const storedOrder = orders.getOrder(orderId);
-  if (storedOrder?.status !== 'draft') {
-    return {...loadState, order: storedOrder, violation: null};
+  if (!editor.order) {
+    return <OrderPlaceholder title={t('sendQuote')} {...loadState} />;
   }
-  // A quote has today's prices, which only the editor applies.
-  const {order, violation} = drafts.getEditor(orderId);
-  return {...loadState, order, violation};
-}
+  if (!editor.violation) {
+    return <MirrorComposer order={editor.order} />;
+  }
+  return (
+    <Screen isScrollable={false} header={<Header title={t('sendQuote')} />}>
+      <EmptyState
+        icon="document"
+        title={t('invalidQuote')}
+        message={getRuleMessage(editor.violation)}
+        action={{label: t('editDraft'), onPress: () => navigation.goBack()}}
+      />
+    </Screen>
+  );
+});
 
 export const SendMirrorScreen = observer(function SendMirrorScreen({
   route,
   navigation,
 }) {
   const {t} = useTranslation('mirror');
-  const getRuleMessage = useRuleMessage();
-  const {order, violation, isLoading, error, retry} = useMirrorOrder(
-    route.params.orderId,
+  const {customers} = useStores();
+  const {order, ...orderLoad} = useOrder(route.params.orderId);
+  const customerLoad = useLoad(
+    useCallback(() => customers.load(), [customers]),
   );
 
-  if (!isLoading && !error && order && !violation) {
-    return <MirrorComposer order={order} />;
+  if (!order || !customers.isLoaded) {
+    const loadState = order ? customerLoad : orderLoad;
+    return <OrderPlaceholder title={t('sendMirror')} {...loadState} />;
   }
-
-  function renderState() {
-    if (isLoading) {
-      return <LoadingState />;
-    }
-    if (error) {
-      return <ErrorState error={error} onRetry={retry} />;
-    }
-    return (
-      <EmptyState
-        icon="document"
-        title={t(violation ? 'invalidQuote' : 'orderMissing')}
-        message={violation && getRuleMessage(violation)}
-        action={{label: t('common:back'), onPress: () => navigation.goBack()}}
-      />
-    );
+  if (order.status === 'draft') {
+    return <QuoteScreen orderId={order.id} navigation={navigation} />;
   }
-
-  const title = t(order?.status === 'draft' ? 'sendQuote' : 'sendMirror');
-  return (
-    <Screen isScrollable={false} header={<Header title={title} />}>
-      {renderState()}
-    </Screen>
-  );
+  return <MirrorComposer order={order} />;
 });

@@ -114,7 +114,7 @@ export class PhotoCache {
       await this.loadPhoto(photo);
     } catch (error) {
       // A photo withdrawn since the last sync must not block the others.
-      if (error.code !== 'not_found') {
+      if (error.status !== 404) {
         throw error;
       }
     }

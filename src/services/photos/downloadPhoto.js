@@ -1,14 +1,7 @@
-// The client reads the error code from the body to decide on a token refresh.
-function parseErrorBody(body, headers) {
-  const isJson = headers['content-type']?.startsWith('application/json');
-  return isJson ? JSON.parse(new TextDecoder().decode(body)) : body;
-}
-
 export async function downloadPhoto(api, {photoKey, size}, signal) {
   const response = await api.get(`/media/${encodeURIComponent(photoKey)}`, {
     params: {size},
     responseType: 'arraybuffer',
-    transformResponse: parseErrorBody,
     signal,
   });
 
