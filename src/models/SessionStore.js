@@ -150,6 +150,7 @@ export class SessionStore {
 
   async forgetUser() {
     await this.credentials.clear();
-    await this.stored.save(() => SIGNED_OUT);
+    // Without tokens, a session that a full disk left stored cannot be resumed.
+    await this.stored.save(() => SIGNED_OUT).catch(console.warn);
   }
 }

@@ -1,5 +1,6 @@
 import {computed, makeObservable} from 'mobx';
 import {getCustomerName} from '../domain/customer';
+import {getSyncStatus} from '../services/api/sync';
 import {getRetryDelay, isExhausted} from '../services/sync/retrySchedule';
 import {SyncEngine} from '../services/sync/SyncEngine';
 import {
@@ -93,7 +94,7 @@ export class SyncStore extends SyncEngine {
 
   /** Downloads master data again. Removes nothing unless the server answers. */
   async clearCache() {
-    await this.fetchStatus();
+    await getSyncStatus(this.api, this.scheduler.signal);
     await this.photos.clear();
     await this.database.replica.clearMasterData();
     await this.syncNow();

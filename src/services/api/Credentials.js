@@ -57,10 +57,10 @@ export class Credentials {
         api,
         refusedTokens.refreshToken,
       );
-      // Not written to the keychain: after a restart the stored refresh token
-      // obtains a new access token.
       if (this.isSameSession(refusedTokens)) {
         this.tokens = {...refusedTokens, accessToken};
+        // If this fails, the stored refresh token still works after a restart.
+        await this.keychain.saveTokens(this.tokens).catch(console.warn);
       }
     } catch (error) {
       if (

@@ -157,9 +157,12 @@ export class SyncEngine {
     return pushError;
   }
 
-  fetchStatus() {
+  async fetchStatus() {
+    const queryKey = ['syncStatus'];
+    // After the clock is set back, the cached status would count as fresh.
+    await this.queryClient.invalidateQueries({queryKey, refetchType: 'none'});
     return this.queryClient.fetchQuery({
-      queryKey: ['syncStatus'],
+      queryKey,
       queryFn: () => getSyncStatus(this.api, this.scheduler.signal),
     });
   }
