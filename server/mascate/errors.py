@@ -1,3 +1,4 @@
+from dataclasses import dataclass, field
 from typing import Any, ClassVar
 
 
@@ -42,10 +43,21 @@ class UnavailableError(AppError):
 
 
 class RuleViolationError(AppError):
-    """A business rule, named by `code`, refused an order or a customer."""
+    """A business rule, named by `code`, refused the request."""
 
     status_code = 422
 
     def __init__(self, code: str, params: dict[str, Any] | None = None) -> None:
-        super().__init__(f"Rule {code} refused the record", params)
+        super().__init__(f"Rule {code} refused the request", params)
         self.code = code
+
+
+@dataclass(frozen=True)
+class Violation:
+    """The business rule that rejects an order or a customer. It is stored, not raised."""
+
+    code: str
+    params: dict[str, Any] = field(default_factory=dict)
+
+
+INVALID_PAYLOAD = Violation("invalid_payload")

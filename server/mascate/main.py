@@ -16,12 +16,13 @@ from mascate.error_handlers import add_error_handlers
 from mascate.health.router import router as health_router
 from mascate.log import configure_logging
 from mascate.media.router import router as media_router
-from mascate.middleware import RequestLogMiddleware
+from mascate.middleware import BodyLimitMiddleware, RequestLogMiddleware
 from mascate.orders.mirror_email_router import router as mirror_email_router
 from mascate.orders.router import router as order_router
 from mascate.orders.team_sales_router import router as team_sales_router
 from mascate.schemas import ErrorResponse
 from mascate.settings import get_settings
+from mascate.sync.live_hub import run_live_hub
 from mascate.sync.router import router as sync_router
 from mascate.users.router import router as user_router
 
@@ -47,7 +48,8 @@ ROUTERS = (
 @asynccontextmanager
 async def manage_lifespan(_: FastAPI) -> AsyncIterator[dict[str, Any]]:
     configure_logging()
-    yield {"database_slots": Semaphore(get_settings().database_pool_size)}
+    async with run_live_hub() as live_hub:
+        yield {"database_slots": Semaphore(get_settings().database_pool_size), "live_hub": live_hub}
 
 
 def create_app() -> FastAPI:
@@ -55,7 +57,6 @@ def create_app() -> FastAPI:
         title="Mascate API",
         version=version("mascate"),
         lifespan=manage_lifespan,
-        max_body_size=DEFAULT_MAX_BODY_BYTES,
         responses={
             "4XX": {"model": ErrorResponse, "description": "The request was refused"},
             "5XX": {"model": ErrorResponse, "description": "The request can be retried"},
@@ -63,6 +64,7 @@ def create_app() -> FastAPI:
         generate_unique_id_function=lambda route: route.name,
         openapi_url=None,
     )
+    app.add_middleware(BodyLimitMiddleware, max_body_size=DEFAULT_MAX_BODY_BYTES)
     app.add_middleware(GZipMiddleware, compresslevel=4)
     app.add_middleware(RequestLogMiddleware)
     add_error_handlers(app)

@@ -4,7 +4,11 @@ from uuid import uuid4
 
 import structlog
 from starlette.datastructures import MutableHeaders
+from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
+
+from mascate.error_handlers import build_error_response
+from mascate.errors import PayloadTooLargeError
 
 logger = structlog.get_logger()
 
@@ -43,3 +47,22 @@ class RequestLogMiddleware:
                 status=status_code,
                 duration_ms=round((time.perf_counter() - start_time) * 1000),
             )
+
+
+class BodyLimitMiddleware(RequestBodyLimitMiddleware):
+    """Starlette's limit, with the API's error body in place of its plain text."""
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        is_refused = False
+
+        async def send_unless_refused(message: Message) -> None:
+            nonlocal is_refused
+            if message["type"] == "http.response.start":
+                is_refused = message["status"] == HTTPStatus.REQUEST_ENTITY_TOO_LARGE
+            if not is_refused:
+                await send(message)
+
+        await super().__call__(scope, receive, send_unless_refused)
+        if is_refused:
+            error = PayloadTooLargeError("The request body exceeds the route's size limit")
+            await build_error_response(error)(scope, receive, send)

@@ -80,12 +80,18 @@ Cents = Annotated[int, Field(ge=0, le=MAX_SAFE_INTEGER)]
 DECIMAL_SERIALIZER = PlainSerializer(format_decimal, return_type=str, when_used="json")
 DECIMAL_JSON_SCHEMA = WithJsonSchema({"type": "string", "pattern": r"^-?\d+(\.\d+)?$"})
 DecimalString = Annotated[Decimal, DECIMAL_SERIALIZER, DECIMAL_JSON_SCHEMA]
+# Rounding changes no valid value, but drops an exponent that PostgreSQL refuses, as in 0e999999.
 Percentage = Annotated[
-    Decimal, Field(ge=0, le=100, decimal_places=2), DECIMAL_SERIALIZER, DECIMAL_JSON_SCHEMA
+    Decimal,
+    Field(ge=0, le=100, decimal_places=2),
+    AfterValidator(lambda value: round(value, 2)),
+    DECIMAL_SERIALIZER,
+    DECIMAL_JSON_SCHEMA,
 ]
 Quantity = Annotated[
     Decimal,
     Field(gt=-(10**15), lt=10**15, decimal_places=3),
+    AfterValidator(lambda value: round(value, 3)),
     DECIMAL_SERIALIZER,
     DECIMAL_JSON_SCHEMA,
 ]

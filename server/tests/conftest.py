@@ -19,6 +19,7 @@ from mascate.settings import get_settings
 from mascate.users.models import Role, User
 from mascate.worker import celery_app
 from tests import factories
+from tests.sync_requests import build_entry, build_line, build_order_payload
 
 pytest_plugins = ["tests.smtp_server"]
 
@@ -151,3 +152,35 @@ def seller_client(create_client, seller):
 @pytest.fixture
 def manager_client(create_client, manager):
     return create_client(manager)
+
+
+@pytest.fixture
+def other_seller_client(create_client, company, price_table):
+    return create_client(
+        factories.create_user(company, name="Bruno Lima", allowed_price_table_ids=[price_table.id])
+    )
+
+
+@pytest.fixture
+def customer(company):
+    return factories.create_customer(company)
+
+
+@pytest.fixture
+def item(company, price_table):
+    """An item priced at 10.00, with a minimum of 8.00."""
+    item = factories.create_item(company)
+    factories.create_price(price_table, item)
+    return item
+
+
+@pytest.fixture
+def build_order_entry(customer, price_table, item):
+    """Returns a function that builds the outbox entry of a valid order, with overrides."""
+
+    def build(record_id=None, lines=None, **values):
+        lines = [build_line(item)] if lines is None else lines
+        payload = build_order_payload(customer, price_table, lines, **values)
+        return build_entry("order", record_id or uuid4(), payload)
+
+    return build

@@ -18,6 +18,10 @@ class AccessClaims:
     expires_at: datetime
 
 
+def load_signing_key() -> jwt.Key:
+    return jwt.Key.load(get_settings().signing_key.get_secret_value(), ALGORITHM)
+
+
 def encode_access_token(auth_session: AuthSession) -> str:
     settings = get_settings()
     user = auth_session.user
@@ -28,14 +32,14 @@ def encode_access_token(auth_session: AuthSession) -> str:
         "sid": str(auth_session.id),
         "exp": get_current_time() + timedelta(seconds=settings.access_token_lifetime_seconds),
     }
-    return jwt.encode(claims, settings.signing_key.get_secret_value(), ALGORITHM)
+    return jwt.encode(claims, load_signing_key(), ALGORITHM)
 
 
 def decode_access_token(token: str) -> AccessClaims:
     try:
         claims = jwt.decode(
             token,
-            get_settings().signing_key.get_secret_value(),
+            load_signing_key(),
             algorithms=[ALGORITHM],
             options={"require": ["exp", "sid"]},
         )
