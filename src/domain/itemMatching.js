@@ -1,7 +1,9 @@
 import {findCandidates} from './itemMatchingCandidates';
 import {readPastedLines} from './pastedOrder';
 
-const MAX_CANDIDATE_COUNT = 4;
+const MAX_CANDIDATE_COUNT = 3;
+// A longer text is a paragraph, and each number in it would cost a search.
+const MAX_QUERY_LENGTH = 160;
 
 /** The candidates that satisfy `predicate`, or all of them when none does. */
 function preferCandidates(candidates, predicate) {
@@ -61,13 +63,15 @@ function hasRivalQuantity(selected, candidate, interpretations) {
   );
 }
 
-/** Chat that shares one word with an item's name is not a request for it. */
+/** Without a quantity, chat that resembles a name is not a request for it. */
 function isPlausible({reading, candidates: [best]}, line) {
-  if (!best || line.isConversation) {
-    return best?.missingTermCount === 0;
+  if (!best || line.isHeading) {
+    return false;
   }
-  const toleratedWordCount = reading.position === 'none' ? 0 : 2;
-  return best.missingWordCount <= best.matchedWordCount + toleratedWordCount;
+  if (reading.position !== 'none' || !best.nameDoubt) {
+    return true;
+  }
+  return !line.isConversation && best.exactWordCount > best.missingWordCount;
 }
 
 function createUncertainLine(text, doubt, candidates) {
@@ -84,6 +88,7 @@ function createUncertainLine(text, doubt, candidates) {
 function matchLine(line, context) {
   const {text} = line;
   const interpretations = line.readings
+    .filter(reading => reading.query.length <= MAX_QUERY_LENGTH)
     .map(reading => ({reading, candidates: findCandidates(reading, context)}))
     .filter(interpretation => isPlausible(interpretation, line));
   if (interpretations.length === 0) {

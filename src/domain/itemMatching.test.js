@@ -112,8 +112,15 @@ describe('matchPastedOrder', () => {
     },
   );
 
-  it('reports a greeting as conversation', () => {
-    expect(matchLine('Bom dia, Ana!').status).toBe('conversation');
+  it.each(['Bom dia, Ana!', 'Thanks, Tom', 'For the coffee:'])(
+    'reports %j as conversation',
+    text => {
+      expect(matchLine(text).status).toBe('conversation');
+    },
+  );
+
+  it('leaves a paragraph unmatched', () => {
+    expect(matchLine('10 honey '.repeat(300)).status).toBe('unmatched');
   });
 
   it('matches the only variant that the customer buys', () => {

@@ -9,6 +9,10 @@ function isWord(term) {
   return term.kind === 'word';
 }
 
+function isExact(similarity) {
+  return similarity === SIMILARITY.exact;
+}
+
 function rateTerm(queryTerm, nameTerm, index) {
   if (isWord(queryTerm)) {
     return index.findSpellings(queryTerm).get(nameTerm.key) ?? SIMILARITY.none;
@@ -58,7 +62,7 @@ function findNameDoubt({missingTerms, wordSimilarities}) {
   // An abbreviation or a changed letter needs an exact word beside it.
   const isUnsupported =
     wordSimilarities.includes(SIMILARITY.loose) &&
-    !wordSimilarities.includes(SIMILARITY.exact);
+    !wordSimilarities.some(isExact);
   return isUnsupported ? 'wording' : null;
 }
 
@@ -78,7 +82,7 @@ function createCandidate(item, queryTerms, reading, context) {
       .filter(term => isWord(term) && !term.unit)
       .map(({key}) => key)
       .join(' '),
-    matchedWordCount: wordSimilarities.length,
+    exactWordCount: wordSimilarities.filter(isExact).length,
     missingWordCount: missingTerms.filter(isWord).length,
     missingTermCount: missingTerms.length,
     extraWordCount: extraTerms.filter(term => isWord(term) && !term.unit)

@@ -48,12 +48,11 @@ function readRequest(text) {
   const words = splitWords(text);
   const readings = listReadings(removeCourtesies(words));
   const [{position, query}] = readings;
-  const isConversation =
-    query === '' ||
-    (position === 'none' &&
-      !/\d/.test(query) &&
-      (startsWithGreeting(words) || text.endsWith(':')));
-  return {text, readings, isConversation};
+  const hasNumber = position !== 'none' || /\d/.test(query);
+  const isHeading = !hasNumber && text.endsWith(':');
+  const isGreeting = !hasNumber && startsWithGreeting(words);
+  const isConversation = query === '' || isHeading || isGreeting;
+  return {text, readings, isHeading, isConversation};
 }
 
 function hasQuantity(text) {
@@ -80,7 +79,7 @@ function splitRequests(line) {
 }
 
 /**
- * Returns `[{text, readings, isConversation}]`, one for each request, greeting
+ * Returns `[{text, readings, isHeading, isConversation}]`, one for each request, greeting
  * or remark in `message`. See `listReadings` for `readings`.
  */
 export function readPastedLines(message) {

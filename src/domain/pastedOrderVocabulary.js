@@ -90,9 +90,11 @@ export const STOP_WORDS = new Set(
 
 export const GREETINGS = splitList(`hi, hello, hey, hiya, good morning, morning,
   good afternoon, good evening, how are you, thanks, thank you, many thanks,
-  thx, cheers, regards, bye, oi, ola, opa, e ai, bom dia, boa tarde, boa noite,
+  thx, cheers, regards, kind regards, best regards, that's all, bye,
+  oi, ola, opa, e ai, bom dia, boa tarde, boa noite,
   tudo bem, tudo bom, obrigado, obrigada, muito obrigado, muito obrigada, obg,
-  valeu, vlw, grato, grata, abraco, abracos, abs, tchau`);
+  valeu, vlw, grato, grata, abraco, abracos, abs, att, atenciosamente, so isso,
+  tchau`);
 
 /** Phrases that can open or close a request without changing it. */
 export const COURTESIES = [

@@ -34,6 +34,7 @@ import Link1 from 'iconsax-react-nativejs/dist/esm/Link1';
 import Lock1 from 'iconsax-react-nativejs/dist/esm/Lock1';
 import Logout from 'iconsax-react-nativejs/dist/esm/Logout';
 import MessageText from 'iconsax-react-nativejs/dist/esm/MessageText';
+import Maximize4 from 'iconsax-react-nativejs/dist/esm/Maximize4';
 import Minus from 'iconsax-react-nativejs/dist/esm/Minus';
 import People from 'iconsax-react-nativejs/dist/esm/People';
 import Profile2User from 'iconsax-react-nativejs/dist/esm/Profile2User';
@@ -92,6 +93,7 @@ export const ICONS = {
   link: Link1,
   list: RowVertical,
   lock: Lock1,
+  maximize: Maximize4,
   menu: Category,
   minus: Minus,
   offline: CloudCross,
