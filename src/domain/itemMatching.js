@@ -74,9 +74,8 @@ function isPlausible({reading, candidates: [best]}, line) {
   return !line.isConversation && best.exactWordCount > best.missingWordCount;
 }
 
-function createUncertainLine(text, doubt, candidates) {
+function createUncertainMatch(doubt, candidates) {
   return {
-    text,
     status: 'uncertain',
     doubt,
     candidates: candidates
@@ -86,14 +85,13 @@ function createUncertainLine(text, doubt, candidates) {
 }
 
 function matchLine(line, context) {
-  const {text} = line;
   const interpretations = line.readings
     .filter(reading => reading.query.length <= MAX_QUERY_LENGTH)
     .map(reading => ({reading, candidates: findCandidates(reading, context)}))
     .filter(interpretation => isPlausible(interpretation, line));
   if (interpretations.length === 0) {
     const status = line.isConversation ? 'conversation' : 'unmatched';
-    return {text, status, doubt: null, candidates: []};
+    return {status, doubt: null, candidates: []};
   }
 
   const selected = selectInterpretation(interpretations);
@@ -101,34 +99,38 @@ function matchLine(line, context) {
   const candidate = selectCandidate(candidates);
   if (!candidate) {
     const doubt = candidates[0].nameDoubt ?? 'item';
-    return createUncertainLine(text, doubt, candidates);
+    return createUncertainMatch(doubt, candidates);
   }
   const hasRival = hasRivalQuantity(selected, candidate, interpretations);
   // WhatsApp strikes through text between tildes.
-  const isStruckThrough = text.includes('~');
+  const isStruckThrough = line.text.includes('~');
   const doubt =
     candidate.nameDoubt ??
     candidate.quantityDoubt ??
     (hasRival || isStruckThrough ? 'quantity' : null);
   if (doubt) {
     const others = candidates.filter(other => other !== candidate);
-    return createUncertainLine(text, doubt, [candidate, ...others]);
+    return createUncertainMatch(doubt, [candidate, ...others]);
   }
   const {item, quantity} = candidate;
-  return {text, status: 'matched', doubt: null, candidates: [{item, quantity}]};
+  return {status: 'matched', doubt: null, candidates: [{item, quantity}]};
 }
 
 /**
  * Matches each line of `message` against `index` (an ItemIndex), preferring
  * `purchasedItemIds` (most usual first).
  *
- * Returns `[{text, status, doubt, candidates: [{item, quantity}]}]`. `status` is
- * 'matched' (one candidate), 'uncertain', 'unmatched' or 'conversation'. An
- * uncertain line's `doubt` is 'item', 'wording', 'size', 'unit' or 'quantity'.
+ * Returns `[{text, quantity, status, doubt, candidates: [{item, quantity}]}]`.
+ * The line's `quantity` is as written; a candidate's is in its unit of sale.
+ * `status` is 'matched' (one candidate), 'uncertain', 'unmatched' or
+ * 'conversation'. An uncertain line's `doubt` is 'item', 'wording', 'size',
+ * 'unit' or 'quantity'.
  */
 export function matchPastedOrder(message, {index, purchasedItemIds}) {
   const purchaseRanks = new Map(purchasedItemIds.map((id, rank) => [id, rank]));
-  return readPastedLines(message).map(line =>
-    matchLine(line, {index, purchaseRanks}),
-  );
+  return readPastedLines(message).map(line => ({
+    text: line.text,
+    quantity: line.readings[0].quantity,
+    ...matchLine(line, {index, purchaseRanks}),
+  }));
 }

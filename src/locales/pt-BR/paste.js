@@ -1,0 +1,60 @@
+export const paste = {
+  title: 'Colar pedido',
+  form: {
+    introduction:
+      'Copie a mensagem do cliente e cole aqui. Você confere cada linha antes de ela entrar no pedido.',
+    label: 'Mensagem do cliente',
+    example: '10 mel 500 g\nmanteiga x6\n2,5 kg queijo',
+    paste: 'Colar texto copiado',
+    submit: 'Encontrar os itens',
+    errors: {
+      empty: 'Cole ou digite pelo menos um item, como “10 mel”.',
+      tooLong:
+        'Um pedido comporta até {{maxLineCount}} itens. Cole uma mensagem menor.',
+      emptyClipboard:
+        'Nada foi copiado. Copie a mensagem na conversa primeiro.',
+      unreadableClipboard:
+        'Não foi possível ler o texto copiado. Toque e segure o campo para colar.',
+    },
+  },
+  sections: {
+    uncertain: 'A conferir',
+    unmatched: 'Não encontrados',
+    matched: 'Encontrados',
+    conversation: 'Saudações e recados',
+  },
+  doubts: {
+    item: 'Mais de um item combina. Qual deles?',
+    wording: 'Nenhum item tem exatamente este nome.',
+    size: 'Este tamanho não está no catálogo.',
+    unit: 'Vendido em outra unidade. Confira a quantidade.',
+    quantity: 'A quantidade falta ou não está clara.',
+    price: 'Este item não tem preço para este pedido.',
+  },
+  quotedLine: '“{{text}}”',
+  lineCount_one: '{{count}} linha',
+  lineCount_other: '{{count}} linhas',
+  otherItem: 'Outro item',
+  search: 'Buscar',
+  searchHint: 'Digite parte do nome ou do código do item.',
+  moreResults: 'Mais {{hiddenCount, number}}. Continue digitando para filtrar.',
+  skip: 'Deixar de fora',
+  skipped: 'Fora do pedido',
+  noMatch: 'Nenhum item parecido',
+  alreadyOrdered: 'Soma à quantidade que já está no pedido: {{quantity}}',
+  omitted_zero: 'Tudo conferido',
+  omitted_one: '{{count}} linha de fora',
+  omitted_other: '{{count}} linhas de fora',
+  addItems_zero: 'Escolha um item',
+  addItems_one: 'Adicionar {{count}} item',
+  addItems_other: 'Adicionar {{count}} itens',
+  undecided: {
+    status_one: '{{count}} linha a conferir',
+    status_other: '{{count}} linhas a conferir',
+    title_one: 'Deixar {{count}} linha de fora?',
+    title_other: 'Deixar {{count}} linhas de fora?',
+    message: 'Uma linha sem item escolhido não entra no pedido.',
+    confirm: 'Adicionar o restante',
+    cancel: 'Continuar conferindo',
+  },
+};
