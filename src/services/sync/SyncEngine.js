@@ -131,7 +131,8 @@ export class SyncEngine {
     }
     this.setState({isSyncing: true, error: null});
     const error = await this.exchangeChanges({isManual, signal}).catch(
-      failure => failure,
+      // A cancelled sync has not failed.
+      failure => (signal.aborted ? null : failure),
     );
     this.failureCount = error ? this.failureCount + 1 : 0;
     this.setState({isSyncing: false, progress: null, error});
@@ -161,7 +162,7 @@ export class SyncEngine {
     const queryKey = ['syncStatus'];
     // After the clock is set back, the cached status would count as fresh.
     await this.queryClient.invalidateQueries({queryKey, refetchType: 'none'});
-    return this.queryClient.fetchQuery({
+    return this.queryClient.query({
       queryKey,
       queryFn: () => getSyncStatus(this.api, this.scheduler.signal),
     });
