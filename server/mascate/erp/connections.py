@@ -16,6 +16,7 @@ from mascate.erp.connectors import open_connector
 from mascate.erp.errors import ErpError, FailureCode
 from mascate.erp.models import ErpConnection
 from mascate.errors import AppError
+from mascate.models import get_current_time
 from mascate.settings import get_settings
 
 
@@ -53,6 +54,11 @@ def open_company_connector(company_id: UUID) -> AbstractContextManager[ErpConnec
     with open_session() as session:
         settings = decrypt_settings(get_connection(session, company_id))
     return open_connector(settings, get_settings().erp_timeout_seconds)
+
+
+def record_import_request(session: Session, company_id: UUID) -> None:
+    """The sweep starts the import, unless the caller enqueues it sooner."""
+    get_connection(session, company_id).import_requested_at = get_current_time()
 
 
 def build_unpaused_filter() -> ColumnElement[bool]:

@@ -11,8 +11,10 @@ from mascate.erp.connector import ErpConnector
 from mascate.erp.feeds.snapshot import read_snapshot
 from mascate.erp.records import OrderStatusRecord
 from mascate.erp.submissions.attempts import pop_attempt
-from mascate.models import JsonObject, get_current_time
+from mascate.errors import Violation
+from mascate.models import get_current_time
 from mascate.orders.models import Order, OrderStatus
+from mascate.orders.service import reject_order
 from mascate.sync.models import Entity
 from mascate.sync.watermark import advance_watermark
 
@@ -54,16 +56,13 @@ def store_order_status(order: Order, record: OrderStatusRecord) -> None:
             stored_order.closed_at = record.closed_at or now
 
 
-def store_order_rejection(order: Order, code: str, params: JsonObject, reason: str | None) -> None:
+def store_order_rejection(order: Order, violation: Violation, reason: str | None) -> None:
     with open_session() as session:
         stored_order = _lock_order(session, order)
         if stored_order.status != OrderStatus.SUBMITTED:
             return
-        stored_order.status = OrderStatus.REJECTED
-        stored_order.reject_code = code
-        stored_order.reject_params = params
+        reject_order(stored_order, violation)
         stored_order.reject_reason = reason
-        stored_order.closed_at = get_current_time()
 
 
 def _read_statuses(connector: ErpConnector, order_ids: list[UUID]) -> list[OrderStatusRecord]:

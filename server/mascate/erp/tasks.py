@@ -14,9 +14,9 @@ from mascate.database import open_session
 from mascate.erp.connections import (
     apply_retry_after,
     build_unpaused_filter,
-    get_connection,
     is_connection_ready,
     open_company_connector,
+    record_import_request,
 )
 from mascate.erp.errors import ErpError
 from mascate.erp.feeds.stock import import_all_stock, import_item_stock
@@ -27,7 +27,6 @@ from mascate.erp.order_status import import_order_statuses
 from mascate.erp.submissions.customers import send_customer
 from mascate.erp.submissions.orders import send_order
 from mascate.erp.submissions.pending import list_due_customer_ids, list_due_order_ids
-from mascate.models import get_current_time
 from mascate.orders.models import Order
 from mascate.settings import get_settings
 from mascate.worker import celery_app, enqueue_after_commit
@@ -36,7 +35,7 @@ logger = structlog.get_logger()
 
 
 def request_import(session: Session, company_id: UUID) -> None:
-    get_connection(session, company_id).import_requested_at = get_current_time()
+    record_import_request(session, company_id)
     enqueue_after_commit(session, import_company, str(company_id))
 
 

@@ -10,15 +10,14 @@ from sqlalchemy import ARRAY, Uuid, any_, literal, select
 from sqlalchemy.orm import Session
 
 from mascate.customers.models import Customer
+from mascate.customers.service import find_differences, get_stored_values, set_rejection
 from mascate.database import open_session
 from mascate.erp.connector import ErpConnector, Feed
 from mascate.erp.customer_values import (
+    CHANGED_IN_ERP,
     build_erp_values,
     complete_registration,
-    find_differences,
-    get_editable_values,
     get_pending_edits,
-    set_rejection,
     set_values,
 )
 from mascate.erp.feeds.codes import CodeIndex
@@ -85,7 +84,7 @@ def _match_records(
         usable_ids.discard(customer_id)
         stored = unmatched.pop(customer_id, {})
         values = build_erp_values(record, codes)
-        if find_differences(values, stored):
+        if not stored or find_differences(values, stored):
             changes.append(CustomerChange(customer_id, values, stored.get("erp_revision")))
     return changes, [customer for customer in unmatched.values() if customer["erp_code"]]
 
@@ -157,8 +156,8 @@ def _update_customer(session: Session, customer: Customer, values: dict[str, Any
     if is_changed_by_erp:
         customer.erp_version += 1
     for edit in pending_edits:
-        edit.changes = find_differences(edit.changes, get_editable_values(customer))
+        edit.changes = find_differences(edit.changes, get_stored_values(customer))
         if not edit.changes:
             customer.edits.remove(edit)
         elif is_changed_by_erp:
-            set_rejection(edit, "customer_changed_in_erp")
+            set_rejection(edit, CHANGED_IN_ERP)

@@ -8,16 +8,15 @@ from sqlalchemy.orm import Session
 
 from mascate.catalog.models import PriceTable
 from mascate.customers.models import Customer, CustomerEdit
+from mascate.customers.service import find_differences, get_stored_values, set_rejection
 from mascate.database import open_session
-from mascate.erp.connections import open_company_connector
+from mascate.erp.connections import open_company_connector, record_import_request
 from mascate.erp.customer_values import (
+    CHANGED_IN_ERP,
     TEXT_COLUMNS,
     build_erp_values,
     complete_registration,
-    find_differences,
-    get_editable_values,
     get_pending_edits,
-    set_rejection,
     set_values,
 )
 from mascate.erp.errors import ErpConflictError, ErpError, ErpRejectionError
@@ -25,6 +24,7 @@ from mascate.erp.feeds.codes import CodeIndex
 from mascate.erp.locks import LockScope, try_lock
 from mascate.erp.records import CustomerRecord, CustomerSubmission
 from mascate.erp.submissions.attempts import pop_attempt, schedule_retry, start_attempt
+from mascate.errors import Violation
 from mascate.models import JsonObject
 from mascate.sync.models import Entity
 from mascate.sync.watermark import advance_watermark
@@ -69,7 +69,7 @@ def _start_request(company_id: UUID, customer_id: UUID) -> CustomerRequest | Non
         if attempt is None:
             return None
 
-        values = get_editable_values(customer) | (edit.changes if edit else {})
+        values = get_stored_values(customer) | (edit.changes if edit else {})
         if is_registration and attempt.first_sent_values is None:
             attempt.first_sent_values = values
         submission = _build_submission(session, customer, values)
@@ -94,20 +94,30 @@ def _store_acceptance(request: CustomerRequest, record: CustomerRecord) -> None:
     with open_session() as session:
         customer = _lock_customer(session, request)
         attempt = pop_attempt(session, request.company_id, Entity.CUSTOMER, customer.id)
-        if request.author_id is None:
+        if request.author_id:
+            _complete_edit(customer, request, erp_values)
+        elif duplicate := _find_other_customer(session, customer, record.code):
+            params = {"customerId": str(duplicate.id), "customerName": duplicate.name}
+            set_rejection(customer, Violation("tax_id_duplicate", params))
+        else:
             first_sent_values = attempt.first_sent_values if attempt else request.values
             complete_registration(customer, erp_values, first_sent_values)
-            return
 
-        later_changes = _find_later_changes(customer, request)
-        set_values(customer, erp_values)
-        edit = _find_edit(customer, request)
-        if edit and later_changes:
-            edit.changes = later_changes
-        elif edit:
-            customer.edits.remove(edit)
-        elif later_changes:
-            customer.edits.append(CustomerEdit(author_id=request.author_id, changes=later_changes))
+
+def _find_other_customer(session: Session, customer: Customer, erp_code: str) -> Customer | None:
+    """Some ERPs answer a registration with the customer that already has its tax ID."""
+    query = select(Customer).filter_by(company_id=customer.company_id, erp_code=erp_code)
+    return session.scalar(query.where(Customer.id != customer.id))
+
+
+def _complete_edit(customer: Customer, request: CustomerRequest, erp_values: JsonObject) -> None:
+    later_changes = _find_later_changes(customer, request)
+    set_values(customer, erp_values)
+    edit = _find_edit(customer, request)
+    if edit and later_changes:
+        edit.changes = later_changes
+    elif edit:
+        customer.edits.remove(edit)
 
 
 def _store_rejection(request: CustomerRequest, rejection: ErpRejectionError) -> None:
@@ -119,9 +129,12 @@ def _store_rejection(request: CustomerRequest, rejection: ErpRejectionError) -> 
         if rejected_record is None or _find_later_changes(customer, request):
             return
         if isinstance(rejection, ErpConflictError):
-            set_rejection(rejected_record, "customer_changed_in_erp")
+            set_rejection(rejected_record, CHANGED_IN_ERP)
+            # Another edit would conflict too, until an import brings the ERP's version.
+            record_import_request(session, request.company_id)
         else:
-            set_rejection(rejected_record, "erp_rejected", str(rejection))
+            set_rejection(rejected_record, Violation("erp_rejected"))
+            rejected_record.reject_reason = str(rejection)
 
 
 def _lock_customer(session: Session, request: CustomerRequest) -> Customer:
@@ -138,5 +151,5 @@ def _find_edit(customer: Customer, request: CustomerRequest) -> CustomerEdit | N
 def _find_later_changes(customer: Customer, request: CustomerRequest) -> JsonObject:
     """Return what the seller changed while `request` was in flight."""
     edit = _find_edit(customer, request)
-    current_values = get_editable_values(customer) | (edit.changes if edit else {})
+    current_values = get_stored_values(customer) | (edit.changes if edit else {})
     return find_differences(current_values, request.values)

@@ -18,6 +18,7 @@ from mascate.erp.locks import LockScope, try_lock
 from mascate.erp.order_status import store_order_rejection, store_order_status
 from mascate.erp.records import OrderLineSubmission, OrderSubmission
 from mascate.erp.submissions.attempts import schedule_retry, start_attempt
+from mascate.errors import Violation
 from mascate.orders.models import Order, OrderStatus
 from mascate.sync.models import Entity
 
@@ -44,7 +45,9 @@ def _send_locked_order(order: Order) -> None:
     if customer.erp_code is None:
         if customer.reject_code:
             params = {"customerRejectCode": customer.reject_code}
-            store_order_rejection(order, "customer_rejected", params, customer.reject_reason)
+            store_order_rejection(
+                order, Violation("customer_rejected", params), customer.reject_reason
+            )
         return
 
     with open_session() as session:
@@ -55,7 +58,7 @@ def _send_locked_order(order: Order) -> None:
         with open_company_connector(order.company_id) as connector:
             record = connector.submit_order(order.id, submission)
     except ErpRejectionError as rejection:
-        store_order_rejection(order, "erp_rejected", {}, str(rejection))
+        store_order_rejection(order, Violation("erp_rejected"), str(rejection))
     except ErpError as error:
         schedule_retry(order.company_id, Entity.ORDER, order.id, error)
     else:

@@ -101,7 +101,7 @@ def _format_attribute(attribute: Row, value: Any) -> str:
         case bool():
             return "✓" if value else "✗"
         case list():
-            return ", ".join(labels.get(key, key) for key in value)
+            return ", ".join(str(labels.get(key, key)) for key in value)
         case float() | Decimal():
             return f"{Decimal(str(value)).normalize():f}"
         case _:

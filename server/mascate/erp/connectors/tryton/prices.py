@@ -101,7 +101,7 @@ def _match_products(rpc: TrytonRpc, line: Row, product_ids: set[int]) -> set[int
 def _compute_prices(
     rpc: TrytonRpc, price_list_id: int, product_ids: Sequence[int]
 ) -> dict[int, Decimal | None]:
-    prices = {}
+    prices: dict[int, Decimal | None] = {}
     for start in range(0, len(product_ids), COMPUTED_PRICE_BATCH_SIZE):
         products = rpc.call(
             "product.product",
