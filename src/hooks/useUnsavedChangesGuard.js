@@ -30,6 +30,6 @@ export function useUnsavedChangesGuard(isDirty) {
 
   return function leaveScreen(navigate) {
     isSavedRef.current = true;
-    navigate();
+    return navigate();
   };
 }

@@ -64,8 +64,7 @@ const CustomerForm = observer(function CustomerForm({
   async function registerCustomer(values) {
     const newCustomer = await customers.createCustomer(values);
     if (startsOrder) {
-      leaveScreen(() => navigation.goBack());
-      await startOrder(newCustomer);
+      await leaveScreen(() => startOrder(newCustomer));
     } else {
       leaveScreen(() =>
         navigation.replace(ROUTES.customerDetail, {customerId: newCustomer.id}),
