@@ -10,6 +10,8 @@ export {CardListItem} from './CardListItem/CardListItem';
 export {Chip} from './Chip/Chip';
 export {ChipRow} from './ChipRow/ChipRow';
 export {ConfirmProvider, useConfirm} from './ConfirmDialog/ConfirmProvider';
+export {ContactButtons} from './ContactButtons/ContactButtons';
+export {DailySalesChart} from './DailySalesChart/DailySalesChart';
 export {DetailRow} from './DetailRow/DetailRow';
 export {Divider} from './Divider/Divider';
 export {EmptyState} from './EmptyState/EmptyState';

@@ -48,6 +48,8 @@ import Send2 from 'iconsax-react-nativejs/dist/esm/Send2';
 import Setting from 'iconsax-react-nativejs/dist/esm/Setting';
 import Shop from 'iconsax-react-nativejs/dist/esm/Shop';
 import ShoppingCart from 'iconsax-react-nativejs/dist/esm/ShoppingCart';
+import Stop from 'iconsax-react-nativejs/dist/esm/Stop';
+import TickSquare from 'iconsax-react-nativejs/dist/esm/TickSquare';
 import Sms from 'iconsax-react-nativejs/dist/esm/Sms';
 import TickCircle from 'iconsax-react-nativejs/dist/esm/TickCircle';
 import Trash from 'iconsax-react-nativejs/dist/esm/Trash';
@@ -70,6 +72,8 @@ export const ICONS = {
   catalog: Box,
   chart: ChartSquare,
   check: TickCircle,
+  checkboxOff: Stop,
+  checkboxOn: TickSquare,
   chevronDown: ArrowDown2,
   chevronRight: ArrowRight2,
   clock: Clock,

@@ -1,8 +1,8 @@
 import {readBody} from './ApiError';
 
-const ANONYMOUS = {isAnonymous: true};
+export const ANONYMOUS = {isAnonymous: true};
 
-const hasTokens = body => body.accessToken && body.refreshToken;
+export const hasTokens = body => body.accessToken && body.refreshToken;
 
 export async function logIn(api, {email, password}) {
   const response = await api.post('/auth/login', {email, password}, ANONYMOUS);

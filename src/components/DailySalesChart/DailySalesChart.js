@@ -1,0 +1,75 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useFormatters} from '../../hooks/useFormatters';
+import {spacing} from '../../theme';
+import {BarChart} from '../BarChart/BarChart';
+import {Card} from '../Card/Card';
+import {Text} from '../Text/Text';
+
+const DAYS_PER_WEEK = 7;
+const SPARSE_LABEL_COUNT = 4;
+
+/**
+ * `days` is `[{date, orderCount, total}]`, oldest first. Pressing a bar shows
+ * that day's total in place of the period's.
+ */
+export function DailySalesChart({title, days}) {
+  const {t} = useTranslation();
+  const {formatMoney, formatWeekday, formatRelativeDay, formatShortDate} =
+    useFormatters();
+  const [selectedDate, setSelectedDate] = useState(null);
+  const selectedDay = days.find(day => day.date === selectedDate);
+  const periodTotal = days.reduce((sum, day) => sum + day.total, 0);
+
+  const describeDay = day =>
+    `${formatRelativeDay(day.date)} · ${t('orderCount', {count: day.orderCount})}`;
+
+  function formatAxisLabel(day, index) {
+    if (days.length <= DAYS_PER_WEEK) {
+      return formatWeekday(day.date);
+    }
+    const interval = Math.ceil(days.length / SPARSE_LABEL_COUNT);
+    return index % interval === Math.floor(interval / 2)
+      ? formatShortDate(day.date)
+      : '';
+  }
+
+  const bars = days.map((day, index) => ({
+    key: day.date,
+    label: formatAxisLabel(day, index),
+    value: day.total,
+    description: `${describeDay(day)} · ${formatMoney(day.total)}`,
+    isHighlighted: day === (selectedDay ?? days.at(-1)),
+  }));
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.titles}>
+        <Text role="heading" variant="bodyStrong">
+          {selectedDay ? describeDay(selectedDay) : title}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {formatMoney(selectedDay?.total ?? periodTotal)}
+        </Text>
+      </View>
+      <BarChart
+        bars={bars}
+        onSelect={bar =>
+          setSelectedDate(bar.key === selectedDate ? null : bar.key)
+        }
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {gap: spacing.md, paddingHorizontal: spacing.sm},
+  titles: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.xs,
+  },
+});
