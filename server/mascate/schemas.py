@@ -46,7 +46,7 @@ class ErrorResponse(Schema):
 def describe_validation_errors(errors: Sequence[Mapping[str, Any]]) -> dict[str, str]:
     """Map the path of each invalid field to its message. Input values may be secrets: omit them."""
     return {
-        ".".join(str(part) for part in error["loc"]): error["msg"]
+        ".".join(str(part) for part in error["loc"]): UNSTORABLE_CHARACTERS.sub("", error["msg"])
         for error in errors[:MAX_REPORTED_FIELD_COUNT]
     }
 

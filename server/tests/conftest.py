@@ -1,12 +1,11 @@
 """Tests share one migrated database of their own, whose rows are deleted after each test."""
 
 import os
-from contextlib import ExitStack, contextmanager
+from contextlib import ExitStack
 from uuid import uuid4
 
 import pytest
 from fastapi.testclient import TestClient
-from sqlalchemy import create_engine, make_url, text
 
 from mascate.auth.hashing import password_context
 from mascate.auth.service import start_auth_session
@@ -20,24 +19,9 @@ from mascate.users.models import Role, User
 from mascate.worker import celery_app
 from tests import factories
 from tests.sync_requests import build_entry, build_line, build_order_payload
+from tests.temporary_database import create_temporary_database
 
 pytest_plugins = ["tests.smtp_server"]
-
-SERVER_URL = make_url(os.environ.get("DATABASE_URL", "postgresql:///postgres"))
-
-
-@contextmanager
-def create_temporary_database():
-    name = f"mascate_test_{uuid4().hex}"
-    admin_url = SERVER_URL.set(drivername="postgresql+psycopg", database="postgres")
-    admin_engine = create_engine(admin_url, isolation_level="AUTOCOMMIT")
-    with admin_engine.connect() as connection:
-        connection.execute(text(f"CREATE DATABASE {name}"))
-        try:
-            yield SERVER_URL.set(database=name).render_as_string(hide_password=False)
-        finally:
-            connection.execute(text(f"DROP DATABASE {name} WITH (FORCE)"))
-    admin_engine.dispose()
 
 
 @pytest.fixture(scope="session", autouse=True)
