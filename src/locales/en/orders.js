@@ -30,7 +30,7 @@ export const orders = {
     noResultsTitle: 'No orders found',
     noResultsMessage: 'Try another customer, number or status.',
   },
-  picker: {title: 'Choose a customer'},
+  picker: {title: 'Choose a customer', newCustomer: 'New'},
   editor: {
     creditAvailable: '{{amount}} credit available',
     creditExceeded: '{{amount}} over the credit limit',

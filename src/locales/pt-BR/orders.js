@@ -30,7 +30,7 @@ export const orders = {
     noResultsTitle: 'Nenhum pedido encontrado',
     noResultsMessage: 'Tente outro cliente, número ou situação.',
   },
-  picker: {title: 'Escolha o cliente'},
+  picker: {title: 'Escolha o cliente', newCustomer: 'Novo'},
   editor: {
     creditAvailable: '{{amount}} de crédito disponível',
     creditExceeded: '{{amount}} acima do limite de crédito',
