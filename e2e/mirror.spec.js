@@ -4,6 +4,7 @@ import {expect, test} from './support/fixtures';
 import {
   openListedOrder,
   openMirror,
+  openQuote,
   sendMirrorEmail,
 } from './support/mirrorSteps';
 
@@ -65,8 +66,7 @@ test('a long order is shared offline as a PDF with every line', async ({
 });
 
 test('a valid draft is shared as a quote', async ({app, page}) => {
-  await openListedOrder(app, 'Pousada Recanto Azul');
-  await page.getByRole('button', {name: 'Send quote'}).click();
+  await openQuote(app);
   await page.getByRole('radio', {name: 'PDF'}).click();
 
   await page.getByRole('button', {name: 'WhatsApp'}).click();

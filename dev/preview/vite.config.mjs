@@ -1,6 +1,6 @@
 import {fileURLToPath} from 'node:url';
 import {transformAsync} from '@babel/core';
-import {defineConfig} from 'vite';
+import {createLogger, defineConfig} from 'vite';
 
 const ROOT_DIRECTORY = fileURLToPath(new URL('.', import.meta.url));
 // The libraries keep their browser implementations in `.web.js` files.
@@ -34,9 +34,21 @@ function createProxy(prefix, target) {
   return {[`${prefix}/`]: {target, rewrite, ws: true}};
 }
 
+// Closing or reloading the page resets its proxied WebSocket, which is no fault.
+function createPreviewLogger() {
+  const logger = createLogger('warn', {allowClearScreen: false});
+  const logError = logger.error;
+  logger.error = (message, options) => {
+    if (!message.includes('ws proxy')) {
+      logError(message, options);
+    }
+  };
+  return logger;
+}
+
 export default defineConfig(({mode}) => ({
   root: ROOT_DIRECTORY,
-  clearScreen: false,
+  customLogger: createPreviewLogger(),
   plugins: [transformAppSource()],
   define: {__DEV__: mode === 'development', global: 'globalThis'},
   resolve: {
@@ -52,7 +64,11 @@ export default defineConfig(({mode}) => ({
   build: {
     chunkSizeWarningLimit: Infinity,
     reportCompressedSize: false,
-    rolldownOptions: {moduleTypes: MODULE_TYPES},
+    rolldownOptions: {
+      moduleTypes: MODULE_TYPES,
+      // Libraries mark modules with 'use client', which means nothing here.
+      checks: {moduleLevelDirective: false},
+    },
   },
   server: {
     strictPort: true,

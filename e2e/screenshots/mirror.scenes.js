@@ -1,8 +1,4 @@
-import {
-  openListedOrder,
-  openMirror,
-  sendMirrorEmail,
-} from '../support/mirrorSteps';
+import {openMirror, openQuote, sendMirrorEmail} from '../support/mirrorSteps';
 import {scene} from '../support/scenes';
 
 scene.beforeEach(({app, company}) => app.signIn(company.users.ana));
@@ -21,9 +17,8 @@ scene('mirror of a long order', async ({app, capture}) => {
   await capture('mirror-pdf');
 });
 
-scene('mirror of a draft', async ({app, page, capture, t}) => {
-  await openListedOrder(app, 'Pousada Recanto Azul');
-  await page.getByRole('button', {name: t('orders:editor.sendQuote')}).click();
+scene('mirror of a draft', async ({app, capture}) => {
+  await openQuote(app);
   await capture('mirror-quote');
 });
 
@@ -41,7 +36,7 @@ scene('mirror e-mail', async ({app, page, company, capture, t}) => {
 
   await app.setAirplaneMode(false);
   await page
-    .getByText(t('mirror:email.states.sent', {time: ''}))
+    .getByText(new RegExp(`^${t('mirror:email.states.sent', {time: ''})}`))
     .last()
     .waitFor();
   await capture('mirror-email-sent');

@@ -12,6 +12,18 @@ export async function openMirror(app, text) {
     .click();
 }
 
+/** Raises the demo draft above the minimum order, and opens its quote. */
+export async function openQuote(app) {
+  const {page, t} = app;
+  await openListedOrder(app, 'Pousada Recanto Azul');
+  const quantityField = page.getByLabel(
+    t('common:quantity.label', {name: 'Wildflower honey 500 g'}),
+  );
+  await quantityField.fill('30');
+  await quantityField.blur();
+  await page.getByRole('button', {name: t('orders:editor.sendQuote')}).click();
+}
+
 export async function sendMirrorEmail({page, t}, recipient) {
   await page
     .getByRole('button', {name: t('mirror:email.action'), exact: true})

@@ -63,6 +63,7 @@ export const mirror = {
     invalid: 'Type one address, such as name@company.com',
     offline: 'You are offline. The e-mail will send on reconnect.',
     send: 'Send e-mail',
+    queued: 'E-mail queued',
     sendAgain: 'Send again',
     states: {
       offline: 'Will send on reconnect',

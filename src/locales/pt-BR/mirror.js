@@ -63,6 +63,7 @@ export const mirror = {
     invalid: 'Digite um só endereço, como nome@empresa.com.br',
     offline: 'Você está sem conexão. O e-mail será enviado ao reconectar.',
     send: 'Enviar e-mail',
+    queued: 'E-mail na fila de envio',
     sendAgain: 'Enviar de novo',
     states: {
       offline: 'Será enviado ao reconectar',

@@ -3,7 +3,13 @@ import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Button, FormTextField, Notice, Sheet} from '../../components';
+import {
+  Button,
+  FormTextField,
+  Notice,
+  Sheet,
+  showToast,
+} from '../../components';
 import {mirrorEmailSchema} from '../../domain/mirrorEmail';
 import {useErrorMessage} from '../../hooks/useErrorMessage';
 import {useStores} from '../../hooks/useStores';
@@ -22,9 +28,15 @@ export const EmailSheet = observer(function EmailSheet({
     defaultValues: {to: initialRecipient},
   });
 
-  const queueEmail = handleSubmit(({to}) =>
-    mirrorEmails.queueEmail(orderId, to).then(onClose, setSaveError),
-  );
+  const queueEmail = handleSubmit(async ({to}) => {
+    try {
+      await mirrorEmails.queueEmail(orderId, to);
+      showToast({message: t('email.queued'), tone: 'success'});
+      onClose();
+    } catch (error) {
+      setSaveError(error);
+    }
+  });
 
   return (
     <Sheet

@@ -1,18 +1,31 @@
-// pdf-lib positions glyphs by their advance alone, so shaping is switched off.
-const FONT_FEATURES = {calt: false, liga: false, kern: false};
+import {PDFHexString} from '@cantoo/pdf-lib';
+
+// Single characters need no shaping, and its tables are slow to parse.
+const FONT_FEATURES = {
+  calt: false,
+  ccmp: false,
+  kern: false,
+  liga: false,
+  mark: false,
+  mkmk: false,
+};
 const REPLACEMENT_CHARACTER = '□';
 // Emoji and their modifiers, joiners and variation selectors, and control codes.
 const DECORATION_PATTERN =
   /[\p{Extended_Pictographic}\p{Emoji_Component}\p{Cf}\p{Cc}\p{Mn}]/u;
 
-/** An embedded font that measures, wraps and sanitizes text. */
+/**
+ * An embedded font that encodes, measures and wraps text. Each character is
+ * laid out once, because laying out every string doubles a long order's time.
+ */
 export class PdfFont {
   #codePoints;
-  #characterWidths = new Map();
+  #glyphs = new Map();
 
   static async embed(document, bytes) {
-    const options = {subset: true, features: FONT_FEATURES};
-    return new PdfFont(await document.embedFont(bytes, options));
+    return new PdfFont(
+      await document.embedFont(bytes, {subset: true, features: FONT_FEATURES}),
+    );
   }
 
   constructor(embeddedFont) {
@@ -20,41 +33,48 @@ export class PdfFont {
     this.#codePoints = new Set(embeddedFont.getCharacterSet());
   }
 
-  /** Drops emoji that the font lacks, and marks any other missing character. */
-  sanitizeText(text) {
-    return [...text.normalize('NFC').replace(/[\t\r\n]/g, ' ')]
-      .map(character => this.#sanitizeCharacter(character))
-      .join('');
+  encodeText(text) {
+    const codes = this.#getGlyphs(text).map(glyph => glyph.code);
+    return PDFHexString.of(codes.join(''));
   }
 
   measureText(text, size) {
-    const characters = [...this.sanitizeText(text)];
-    return size * characters.reduce((sum, c) => sum + this.#getWidth(c), 0);
+    const glyphs = this.#getGlyphs(text);
+    return size * glyphs.reduce((sum, glyph) => sum + glyph.width, 0);
   }
 
   /** Splits at line breaks, then between words, then inside an overlong word. */
   wrapText(text, size, maxWidth) {
     const fits = row => this.measureText(row, size) <= maxWidth;
     return text.split('\n').flatMap(paragraph => {
-      const words = this.sanitizeText(paragraph).split(' ').filter(Boolean);
+      const words = paragraph
+        .split(/[ \t\r]/)
+        .filter(word => this.measureText(word, size) > 0);
       const fragments = words.flatMap(word => joinWhile([...word], '', fits));
       return joinWhile(fragments, ' ', fits);
     });
   }
 
-  #sanitizeCharacter(character) {
-    if (this.#codePoints.has(character.codePointAt(0))) {
-      return character;
-    }
-    return DECORATION_PATTERN.test(character) ? '' : REPLACEMENT_CHARACTER;
+  #getGlyphs(text) {
+    return [...text.normalize('NFC')].map(character => {
+      if (!this.#glyphs.has(character)) {
+        this.#glyphs.set(character, this.#createGlyph(character));
+      }
+      return this.#glyphs.get(character);
+    });
   }
 
-  #getWidth(character) {
-    if (!this.#characterWidths.has(character)) {
-      const width = this.embeddedFont.widthOfTextAtSize(character, 1);
-      this.#characterWidths.set(character, width);
+  /** Drops an emoji that the font lacks, and marks any other missing character. */
+  #createGlyph(character) {
+    if (this.#codePoints.has(character.codePointAt(0))) {
+      return {
+        code: this.embeddedFont.encodeText(character).asString(),
+        width: this.embeddedFont.widthOfTextAtSize(character, 1),
+      };
     }
-    return this.#characterWidths.get(character);
+    return DECORATION_PATTERN.test(character)
+      ? {code: '', width: 0}
+      : this.#createGlyph(REPLACEMENT_CHARACTER);
   }
 }
 

@@ -1,4 +1,10 @@
-import {colorString, PageSizes} from '@cantoo/pdf-lib';
+import {
+  colorString,
+  degrees,
+  drawText as createTextOperators,
+  PageSizes,
+  PDFName,
+} from '@cantoo/pdf-lib';
 
 export const [PAGE_WIDTH, PAGE_HEIGHT] = PageSizes.A4;
 export const MARGIN = 40;
@@ -8,6 +14,11 @@ export const RIGHT_EDGE = PAGE_WIDTH - MARGIN;
 const FOOTER_HEIGHT = 56;
 const LINE_HEIGHT_RATIO = 1.4;
 const BASELINE_RATIO = 1.06;
+const NO_TRANSFORMATION = {
+  rotate: degrees(0),
+  xSkew: degrees(0),
+  ySkew: degrees(0),
+};
 
 export const getLineHeight = style => style.size * LINE_HEIGHT_RATIO;
 
@@ -41,13 +52,18 @@ export class PdfWriter {
   /** Draws one row of text. With `align: 'right'`, `x` is its right edge. */
   drawText(text, style, {x, y = this.y, align = 'left'}) {
     const {font, size, color} = style;
-    this.page.drawText(font.sanitizeText(text), {
+    // page.drawText would register the font on the page again for every call.
+    const fontName = PDFName.of(font.embeddedFont.name);
+    this.page.node.setFontDictionary(fontName, font.embeddedFont.ref);
+    const operators = createTextOperators(font.encodeText(text), {
       x: align === 'right' ? x - font.measureText(text, size) : x,
       y: PAGE_HEIGHT - y - size * BASELINE_RATIO,
-      font: font.embeddedFont,
+      font: fontName,
       size,
       color: this.#parseColor(color),
+      ...NO_TRANSFORMATION,
     });
+    this.page.pushOperators(...operators);
   }
 
   /** Draws wrapped text at the current position, and advances it. */

@@ -4,6 +4,7 @@ import {PdfFont} from './PdfFont';
 import {PdfWriter} from './PdfWriter';
 import {writeLineTable} from './writeLineTable';
 import {
+  TOTALS_HEIGHT,
   writeBanner,
   writeClosing,
   writeFooters,
@@ -53,7 +54,7 @@ export async function createMirrorPdf(mirror, {theme, fontFiles, logoPng, t}) {
     writeNotice(writer, mirror.notice, context);
   }
   writeParties(writer, mirror, context);
-  writeLineTable(writer, mirror.lines, context);
+  writeLineTable(writer, mirror.lines, TOTALS_HEIGHT, context);
   writeTotals(writer, mirror, context);
   writeClosing(writer, mirror, context);
   writeFooters(writer, mirror, context);

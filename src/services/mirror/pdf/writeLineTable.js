@@ -61,8 +61,11 @@ function writeColumnHeaders(writer, columns, {styles, colors}) {
   writer.y += height;
 }
 
-/** Writes the order lines, repeating the column headers on every page. */
-export function writeLineTable(writer, lines, context) {
+/**
+ * Writes the order lines, repeating the column headers on every page. The last
+ * line shares its page with the `trailingHeight` that follows the table.
+ */
+export function writeLineTable(writer, lines, trailingHeight, context) {
   const columns = layOutColumns(lines, context);
   const lineHeight = getLineHeight(context.styles.body);
   writeColumnHeaders(writer, columns, context);
@@ -73,7 +76,8 @@ export function writeLineTable(writer, lines, context) {
     );
     const rowCount = Math.max(...cells.map(rows => rows.length));
     const height = rowCount * lineHeight + 2 * ROW_PADDING;
-    if (!writer.hasSpace(height)) {
+    const isLastLine = line === lines[lines.length - 1];
+    if (!writer.hasSpace(isLastLine ? height + trailingHeight : height)) {
       writer.addPage();
       writeColumnHeaders(writer, columns, context);
     }

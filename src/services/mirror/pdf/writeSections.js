@@ -8,8 +8,13 @@ import {
 } from './PdfWriter';
 import {CELL_PADDING} from './writeLineTable';
 
+/** The totals with a discount row, and the signature under them. */
+export const TOTALS_HEIGHT = 120;
+
 const BANNER_HEIGHT = 104;
-const LOGO_SIZE = 52;
+const MAX_LOGO_WIDTH = 130;
+const MAX_LOGO_HEIGHT = 52;
+const LOGO_GAP = 14;
 const SECTION_GAP = 20;
 const NOTICE_PADDING = 9;
 const FACTS_WIDTH = 170;
@@ -17,27 +22,21 @@ const TOTALS_WIDTH = 250;
 const TOTALS_ROW_GAP = 4;
 const FOOTER_Y = PAGE_HEIGHT - 38;
 
+/** Returns the x at which the company's name starts. */
 function drawLogo(writer, logo, colors) {
-  const y = (BANNER_HEIGHT - LOGO_SIZE) / 2;
-  const {width, height} = logo.scaleToFit(LOGO_SIZE, LOGO_SIZE);
-  writer.fillRectangle(colors.card, {y, width: LOGO_SIZE, height: LOGO_SIZE});
-  writer.drawImage(logo, {
-    x: MARGIN + (LOGO_SIZE - width) / 2,
-    y: y + (LOGO_SIZE - height) / 2,
-    width,
-    height,
-  });
+  const {width, height} = logo.scaleToFit(MAX_LOGO_WIDTH, MAX_LOGO_HEIGHT);
+  const area = {x: MARGIN, y: (BANNER_HEIGHT - height) / 2, width, height};
+  writer.fillRectangle(colors.logoBackground, area);
+  writer.drawImage(logo, area);
+  return MARGIN + width + LOGO_GAP;
 }
 
 export function writeBanner(writer, mirror, {styles, colors, logo}) {
   const {company, title, date} = styles;
   const area = {x: 0, y: 0, width: PAGE_WIDTH, height: BANNER_HEIGHT};
   writer.fillRectangle(colors.primary, area);
-  if (logo) {
-    drawLogo(writer, logo, colors);
-  }
 
-  const x = logo ? MARGIN + LOGO_SIZE + 14 : MARGIN;
+  const x = logo ? drawLogo(writer, logo, colors) : MARGIN;
   const titleWidth = title.font.measureText(mirror.title, title.size);
   const width = RIGHT_EDGE - titleWidth - SECTION_GAP - x;
   const rows = company.font.wrapText(mirror.companyName, company.size, width);
@@ -94,11 +93,7 @@ function writeTotalRow(writer, {label, value}, labelStyle, valueStyle) {
 }
 
 export function writeTotals(writer, {subtotals, total}, {styles}) {
-  const rowHeight = getLineHeight(styles.strong) + TOTALS_ROW_GAP;
   writer.y += SECTION_GAP;
-  writer.ensureSpace(
-    subtotals.length * rowHeight + getLineHeight(styles.total),
-  );
   for (const subtotal of subtotals) {
     writeTotalRow(writer, subtotal, styles.secondary, styles.strong);
   }
