@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {showToast, useConfirm} from '../components';
-import {useErrorMessage} from './useErrorMessage';
+import {useConfirm} from '../components';
+import {useErrorToast} from './useErrorToast';
 import {useStores} from './useStores';
 
 /** Returns a function that confirms, warns about pending uploads and signs out. */
@@ -8,7 +8,7 @@ export function useSignOut() {
   const {t} = useTranslation('auth');
   const stores = useStores();
   const confirm = useConfirm();
-  const getErrorMessage = useErrorMessage();
+  const showError = useErrorToast();
 
   return async function signOut() {
     const count = stores.sync?.pendingUploadCount ?? 0;
@@ -19,13 +19,8 @@ export function useSignOut() {
       confirmLabel: t('signOut.action'),
       isDestructive: true,
     });
-    if (!isConfirmed) {
-      return;
-    }
-    try {
-      await stores.session.signOut();
-    } catch (error) {
-      showToast({message: getErrorMessage(error), tone: 'error'});
+    if (isConfirmed) {
+      await stores.session.signOut().catch(showError);
     }
   };
 }

@@ -2,12 +2,14 @@ import {StyleSheet, View} from 'react-native';
 import {radius, useThemedStyles} from '../../theme';
 import {Text} from '../Text/Text';
 
+/** Skips lower-case particles, so "Café do Largo" gives "CL". */
 function getInitials(name) {
-  const initials = name
+  const letters = name
     .split(/\s+/)
     .flatMap(word => word.match(/[\p{L}\p{N}]/u) ?? []);
-  const [first = '', ...rest] = initials;
-  return `${first}${rest.at(-1) ?? ''}`.toUpperCase();
+  const capitals = letters.filter(letter => letter === letter.toUpperCase());
+  const initials = capitals.length > 0 ? capitals : letters;
+  return initials.slice(0, 2).join('').toUpperCase();
 }
 
 export function Avatar({name, size = 44}) {

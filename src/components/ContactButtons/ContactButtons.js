@@ -8,7 +8,7 @@ import {showToast} from '../Toast/Toast';
 
 /** Call, WhatsApp and e-mail buttons, for whichever of them the contact has. */
 export function ContactButtons({phone, email, message}) {
-  const {t} = useTranslation('customers');
+  const {t} = useTranslation();
   const {links} = useServices();
   const contactLinks = listContactLinks({phone, email, message});
 

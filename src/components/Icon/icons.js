@@ -7,7 +7,7 @@ import ArrowLeft2 from 'iconsax-react-nativejs/dist/esm/ArrowLeft2';
 import ArrowRight2 from 'iconsax-react-nativejs/dist/esm/ArrowRight2';
 import Box from 'iconsax-react-nativejs/dist/esm/Box';
 import Briefcase from 'iconsax-react-nativejs/dist/esm/Briefcase';
-import Brush from 'iconsax-react-nativejs/dist/esm/Brush';
+import Brush2 from 'iconsax-react-nativejs/dist/esm/Brush2';
 import Calendar from 'iconsax-react-nativejs/dist/esm/Calendar';
 import Call from 'iconsax-react-nativejs/dist/esm/Call';
 import Category from 'iconsax-react-nativejs/dist/esm/Category';
@@ -28,6 +28,7 @@ import Gallery from 'iconsax-react-nativejs/dist/esm/Gallery';
 import GalleryAdd from 'iconsax-react-nativejs/dist/esm/GalleryAdd';
 import Global from 'iconsax-react-nativejs/dist/esm/Global';
 import Home2 from 'iconsax-react-nativejs/dist/esm/Home2';
+import Import from 'iconsax-react-nativejs/dist/esm/Import';
 import InfoCircle from 'iconsax-react-nativejs/dist/esm/InfoCircle';
 import Lifebuoy from 'iconsax-react-nativejs/dist/esm/Lifebuoy';
 import Link1 from 'iconsax-react-nativejs/dist/esm/Link1';
@@ -39,7 +40,6 @@ import Minus from 'iconsax-react-nativejs/dist/esm/Minus';
 import People from 'iconsax-react-nativejs/dist/esm/People';
 import Profile2User from 'iconsax-react-nativejs/dist/esm/Profile2User';
 import ReceiptItem from 'iconsax-react-nativejs/dist/esm/ReceiptItem';
-import Receive from 'iconsax-react-nativejs/dist/esm/Receive';
 import Refresh from 'iconsax-react-nativejs/dist/esm/Refresh';
 import Repeat from 'iconsax-react-nativejs/dist/esm/Repeat';
 import RowVertical from 'iconsax-react-nativejs/dist/esm/RowVertical';
@@ -64,7 +64,7 @@ export const ICONS = {
   addCircle: AddCircle,
   addSquare: AddSquare,
   back: ArrowLeft2,
-  branding: Brush,
+  branding: Brush2,
   briefcase: Briefcase,
   calendar: Calendar,
   call: Call,
@@ -82,7 +82,7 @@ export const ICONS = {
   customers: Profile2User,
   danger: Danger,
   document: DocumentText,
-  download: Receive,
+  download: Import,
   edit: Edit2,
   email: Sms,
   erp: Data,

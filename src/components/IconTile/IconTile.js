@@ -13,6 +13,8 @@ export function IconTile({
   const {text, tint} = isSolid
     ? {text: colors.onPrimary, tint: colors.primary}
     : tones[tone];
+  // The Bulk magnifier is a plain disc.
+  const tintedVariant = icon === 'search' ? 'TwoTone' : 'Bulk';
   const borderRadius = size * (isRound ? 0.5 : 0.28);
 
   return (
@@ -24,7 +26,7 @@ export function IconTile({
     >
       <Icon
         name={icon}
-        variant={isSolid ? 'Bold' : 'Bulk'}
+        variant={isSolid ? 'Bold' : tintedVariant}
         size={Math.round(size * 0.54)}
         color={text}
       />

@@ -43,6 +43,12 @@ export const common = {
     blocked: 'Blocked',
     rejected: 'Rejected',
   },
+  contact: {
+    call: 'Call',
+    whatsApp: 'WhatsApp',
+    email: 'E-mail',
+    noApp: 'No app on this phone can open that.',
+  },
   quantity: {
     label: 'Quantity of {{name}}',
     increase: 'Increase {{name}}',

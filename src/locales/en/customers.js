@@ -31,12 +31,6 @@ export const customers = {
       'Waiting for the ERP to confirm. You can already take orders.',
     editPending: 'Your changes are saved on this phone, pending upload.',
   },
-  contact: {
-    call: 'Call',
-    whatsApp: 'WhatsApp',
-    email: 'E-mail',
-    noApp: 'No app on this phone can open that.',
-  },
   credit: {
     totalOpen: 'Total open',
     limit: 'Credit limit',

@@ -17,6 +17,8 @@ export const home = {
   drafts: 'Drafts',
   newOrder: 'New order',
   lastSevenDays: 'Last 7 days',
+  awaitingErp:
+    'The catalog and customers arrive with the company’s first ERP import.',
   attention: {
     title: 'Needs attention',
     orderRejected: 'Order rejected',
@@ -28,9 +30,10 @@ export const home = {
   },
   due: {
     title: 'Due to reorder',
-    interval_one: 'Last order {{count}} day ago, usually every {{usualDays}}',
-    interval_other:
-      'Last order {{count}} days ago, usually every {{usualDays}}',
+    lastOrder_one: 'Last order {{count}} day ago',
+    lastOrder_other: 'Last order {{count}} days ago',
+    interval_one: 'Usually orders every day',
+    interval_other: 'Usually orders every {{count}} days',
     repeat: 'Repeat',
   },
 };

@@ -43,6 +43,12 @@ export const common = {
     blocked: 'Bloqueado',
     rejected: 'Recusado',
   },
+  contact: {
+    call: 'Ligar',
+    whatsApp: 'WhatsApp',
+    email: 'E-mail',
+    noApp: 'Nenhum aplicativo deste celular abre isso.',
+  },
   quantity: {
     label: 'Quantidade de {{name}}',
     increase: 'Aumentar {{name}}',

@@ -31,12 +31,6 @@ export const customers = {
     editPending:
       'Suas alterações estão salvas neste celular, aguardando envio.',
   },
-  contact: {
-    call: 'Ligar',
-    whatsApp: 'WhatsApp',
-    email: 'E-mail',
-    noApp: 'Nenhum aplicativo deste celular abre isso.',
-  },
   credit: {
     totalOpen: 'Total em aberto',
     limit: 'Limite de crédito',

@@ -17,6 +17,8 @@ export const home = {
   drafts: 'Rascunhos',
   newOrder: 'Novo pedido',
   lastSevenDays: 'Últimos 7 dias',
+  awaitingErp:
+    'O catálogo e os clientes chegam com a primeira importação do ERP.',
   attention: {
     title: 'Precisa de atenção',
     orderRejected: 'Pedido recusado',
@@ -28,10 +30,10 @@ export const home = {
   },
   due: {
     title: 'Hora de repor',
-    interval_one:
-      'Último pedido há {{count}} dia, costuma pedir a cada {{usualDays}}',
-    interval_other:
-      'Último pedido há {{count}} dias, costuma pedir a cada {{usualDays}}',
+    lastOrder_one: 'Último pedido há {{count}} dia',
+    lastOrder_other: 'Último pedido há {{count}} dias',
+    interval_one: 'Costuma pedir todo dia',
+    interval_other: 'Costuma pedir a cada {{count}} dias',
     repeat: 'Repetir',
   },
 };

@@ -1,11 +1,9 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Avatar, Button, Card, showToast, Text} from '../../components';
+import {Avatar, Card, ContactButtons, Text} from '../../components';
 import {getCustomerName} from '../../domain/customer';
 import {formatPostalCode} from '../../domain/customerSchema';
-import {formatPhoneInput, formatWhatsAppNumber} from '../../domain/phoneNumber';
+import {formatPhoneInput} from '../../domain/phoneNumber';
 import {formatTaxId} from '../../domain/taxId';
-import {useServices} from '../../hooks/useStores';
 import {spacing} from '../../theme';
 import {CustomerStatusBadge} from './CustomerStatusBadge';
 
@@ -36,35 +34,9 @@ function listContactLines({
   ].filter(Boolean);
 }
 
-function listContactLinks({phone, email}) {
-  const whatsAppNumber = formatWhatsAppNumber(phone);
-  return [
-    phone && {channel: 'call', url: `tel:${phone.replace(/[^\d+]/g, '')}`},
-    whatsAppNumber && {
-      channel: 'whatsApp',
-      url: `https://wa.me/${whatsAppNumber}`,
-    },
-    email && {
-      channel: 'email',
-      url: `mailto:${encodeURIComponent(email).replace('%40', '@')}`,
-    },
-  ].filter(Boolean);
-}
-
 export function ContactCard({customer}) {
-  const {t} = useTranslation('customers');
-  const {links} = useServices();
   const name = getCustomerName(customer);
   const contactLines = listContactLines(customer);
-  const contactLinks = listContactLinks(customer);
-
-  async function openLink(url) {
-    try {
-      await links.openUrl(url);
-    } catch {
-      showToast({message: t('contact.noApp'), tone: 'error'});
-    }
-  }
 
   return (
     <Card style={styles.card}>
@@ -90,21 +62,7 @@ export function ContactCard({customer}) {
           {contactLines.join('\n')}
         </Text>
       )}
-      {contactLinks.length > 0 && (
-        <View style={styles.links}>
-          {contactLinks.map(({channel, url}) => (
-            <Button
-              key={channel}
-              variant="tinted"
-              size="small"
-              icon={channel}
-              label={t(`contact.${channel}`)}
-              onPress={() => openLink(url)}
-              style={styles.link}
-            />
-          ))}
-        </View>
-      )}
+      <ContactButtons phone={customer.phone} email={customer.email} />
     </Card>
   );
 }
@@ -114,6 +72,4 @@ const styles = StyleSheet.create({
   identity: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
   names: {flex: 1},
   contactLines: {lineHeight: 20},
-  links: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
-  link: {flexGrow: 1, paddingHorizontal: spacing.sm},
 });

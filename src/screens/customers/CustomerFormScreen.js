@@ -18,7 +18,7 @@ import {
   createCustomerSchema,
 } from '../../domain/customerSchema';
 import {useErrorMessage} from '../../hooks/useErrorMessage';
-import {useRuleMessage} from '../../hooks/useRuleMessage';
+import {useRejectionMessage} from '../../hooks/useRejectionMessage';
 import {useStores} from '../../hooks/useStores';
 import {useUnsavedChangesGuard} from '../../hooks/useUnsavedChangesGuard';
 import {ROUTES} from '../../navigation/routes';
@@ -44,7 +44,7 @@ const CustomerForm = observer(function CustomerForm({
   const {customers, catalog} = useStores();
   const {startOrder} = useOrderActions();
   const getErrorMessage = useErrorMessage();
-  const getRuleMessage = useRuleMessage();
+  const getRejectionMessage = useRejectionMessage();
   // An edit is based on the customer as it was when the form opened.
   const [customer] = useState(currentCustomer);
   const [saveError, setSaveError] = useState(null);
@@ -107,11 +107,7 @@ const CustomerForm = observer(function CustomerForm({
         <Notice
           icon="danger"
           title={t('notice.rejected')}
-          message={getRuleMessage({
-            code: customer.rejectCode,
-            params: customer.rejectParams,
-            reason: customer.rejectReason,
-          })}
+          message={getRejectionMessage(customer)}
         />
       )}
       <CustomerFields form={form} customer={customer} />

@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
-import {Button, Notice, showToast} from '../../components';
+import {Button, Notice} from '../../components';
 import {isRegistrationRejected} from '../../domain/customer';
 import {createCustomerFormValues} from '../../domain/customerSchema';
-import {useErrorMessage} from '../../hooks/useErrorMessage';
-import {useRuleMessage} from '../../hooks/useRuleMessage';
+import {useErrorToast} from '../../hooks/useErrorToast';
+import {useRejectionMessage} from '../../hooks/useRejectionMessage';
 import {useStores} from '../../hooks/useStores';
 import {ROUTES} from '../../navigation/routes';
 
@@ -25,9 +25,9 @@ const RejectionNotice = observer(function RejectionNotice({customer}) {
   const {t} = useTranslation('customers');
   const navigation = useNavigation();
   const {customers, catalog} = useStores();
-  const getRuleMessage = useRuleMessage();
-  const getErrorMessage = useErrorMessage();
-  const {rejectCode, rejectParams, rejectReason} = customer;
+  const getRejectionMessage = useRejectionMessage();
+  const showError = useErrorToast();
+  const {rejectParams} = customer;
   const isRegistration = isRegistrationRejected(customer);
   const isDismissed = !customers.rejectedCustomers.some(
     ({id}) => id === customer.id,
@@ -40,21 +40,12 @@ const RejectionNotice = observer(function RejectionNotice({customer}) {
   }
 
   const lines = [
-    getRuleMessage({
-      code: rejectCode,
-      params: rejectParams,
-      reason: rejectReason,
-    }),
+    getRejectionMessage(customer),
     ...describeChanges(customer.rejectedChanges ?? {}, catalog.priceTables, t),
   ];
   const dismissAction = {
     label: t('common:dismiss'),
-    onPress: () =>
-      customers
-        .dismissRejection(customer.id)
-        .catch(error =>
-          showToast({message: getErrorMessage(error), tone: 'error'}),
-        ),
+    onPress: () => customers.dismissRejection(customer.id).catch(showError),
   };
   return (
     <>

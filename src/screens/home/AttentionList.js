@@ -8,16 +8,16 @@ import {
   SectionTitle,
 } from '../../components';
 import {getCustomerName, isRegistrationRejected} from '../../domain/customer';
-import {useRuleMessage} from '../../hooks/useRuleMessage';
+import {useRejectionMessage} from '../../hooks/useRejectionMessage';
 import {useStores} from '../../hooks/useStores';
 import {ROUTES} from '../../navigation/routes';
 
 function useAttentionItems() {
   const {t} = useTranslation('home');
   const {orders, customers, sync} = useStores();
-  const getRuleMessage = useRuleMessage();
-  const describeRejection = (name, {rejectCode, rejectParams, rejectReason}) =>
-    `${name} · ${getRuleMessage({code: rejectCode, params: rejectParams, reason: rejectReason})}`;
+  const getRejectionMessage = useRejectionMessage();
+  const describeRejection = (name, record) =>
+    `${name} · ${getRejectionMessage(record)}`;
   const exhaustedCount = sync.pendingUploads.filter(
     upload => upload.state === 'exhausted',
   ).length;

@@ -8,6 +8,7 @@ import {
   ListRow,
   Notice,
   SectionTitle,
+  Text,
 } from '../../components';
 import {useErrorMessage} from '../../hooks/useErrorMessage';
 import {useLoad} from '../../hooks/useLoad';
@@ -44,13 +45,16 @@ export const DueCustomerList = observer(function DueCustomerList() {
             key={dueCustomer.customerId}
             leading={<IconTile icon="clock" tone="warning" />}
             title={dueCustomer.customerName}
-            subtitle={t('due.interval', {
+            subtitle={t('due.lastOrder', {
               count: dueCustomer.daysSinceLastOrder,
-              usualDays: dueCustomer.usualIntervalDays,
             })}
             trailing={<Badge tone="primary" label={t('due.repeat')} />}
             onPress={() => repeatOrder(dueCustomer.lastOrderId)}
-          />
+          >
+            <Text variant="caption" color="textSecondary">
+              {t('due.interval', {count: dueCustomer.usualIntervalDays})}
+            </Text>
+          </ListRow>
         )}
       />
     </>

@@ -1,5 +1,6 @@
 import {observer} from 'mobx-react-lite';
-import {Screen} from '../../components';
+import {useTranslation} from 'react-i18next';
+import {DailySalesChart, Notice, Screen} from '../../components';
 import {summarizeSales} from '../../domain/salesSummary';
 import {useCurrentTime} from '../../hooks/useCurrentTime';
 import {usePullToSync} from '../../hooks/usePullToSync';
@@ -9,10 +10,10 @@ import {DueCustomerList} from './DueCustomerList';
 import {HomeHeader} from './HomeHeader';
 import {Shortcuts} from './Shortcuts';
 import {TodaySummary} from './TodaySummary';
-import {WeekChart} from './WeekChart';
 
 export const HomeScreen = observer(function HomeScreen() {
-  const {orders} = useStores();
+  const {t} = useTranslation('home');
+  const {session, orders} = useStores();
   const now = useCurrentTime();
   const pullToSync = usePullToSync();
   const sales = summarizeSales(orders.recentSummaries, now);
@@ -24,7 +25,10 @@ export const HomeScreen = observer(function HomeScreen() {
     >
       <TodaySummary sales={sales} draftCount={orders.draftSummaries.length} />
       <Shortcuts />
-      <WeekChart sales={sales} />
+      {!session.company.lastErpSyncAt && (
+        <Notice tone="primary" icon="info" message={t('awaitingErp')} />
+      )}
+      <DailySalesChart title={t('lastSevenDays')} days={sales.days} />
       <AttentionList />
       <DueCustomerList />
     </Screen>

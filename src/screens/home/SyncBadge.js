@@ -13,6 +13,7 @@ export const SyncBadge = observer(function SyncBadge({onPress}) {
   const {sync} = useStores();
   const {formatTime, formatShortDate} = useFormatters();
   const status = getSyncStatus(sync);
+  const {icon, tone} = SYNC_STATUS_APPEARANCE[status];
   const formatLastSync = isToday(sync.lastSyncAt)
     ? formatTime
     : formatShortDate;
@@ -28,7 +29,8 @@ export const SyncBadge = observer(function SyncBadge({onPress}) {
       style={styles.touchTarget}
     >
       <Badge
-        {...SYNC_STATUS_APPEARANCE[status]}
+        tone={tone}
+        icon={sync.isOnline ? icon : 'offline'}
         label={label}
         style={styles.badge}
       />
