@@ -134,7 +134,7 @@ module.exports = [
     languageOptions: {globals: globals.browser},
   },
   {
-    files: ['dev/testing/**'],
+    files: ['dev/testing/**', 'dev/simulation/**'],
     languageOptions: {globals: globals.jest},
   },
   {

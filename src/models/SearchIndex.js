@@ -5,12 +5,12 @@ export class SearchIndex {
     this.records = records;
     this.texts = texts;
     // One native scan of a joined string is faster than one call per record.
-    this.joinedText = texts.join('\n');
-    this.endOffsets = new Uint32Array(texts.length);
-    let offset = 0;
+    this.joinedText = [...texts, ''].join('\n');
+    this.indexesByLineEnd = new Map();
+    let lineEnd = -1;
     texts.forEach((text, index) => {
-      offset += text.length + 1;
-      this.endOffsets[index] = offset;
+      lineEnd += text.length + 1;
+      this.indexesByLineEnd.set(lineEnd, index);
     });
   }
 
@@ -23,30 +23,22 @@ export class SearchIndex {
     const [scanWord, ...otherWords] = [...words].sort(
       (a, b) => b.length - a.length,
     );
-    const matches = [];
-    let offset = this.joinedText.indexOf(scanWord);
-    while (offset !== -1) {
-      const index = this.findRecordIndex(offset);
-      if (otherWords.every(word => this.texts[index].includes(word))) {
-        matches.push(this.records[index]);
-      }
-      offset = this.joinedText.indexOf(scanWord, this.endOffsets[index]);
+    let indexes = this.findIndexes(scanWord);
+    for (const word of otherWords) {
+      indexes = indexes.filter(index => this.texts[index].includes(word));
     }
-    return matches;
+    return indexes.map(index => this.records[index]);
   }
 
-  findRecordIndex(offset) {
-    const {endOffsets} = this;
-    let low = 0;
-    let high = endOffsets.length - 1;
-    while (low < high) {
-      const middle = Math.floor((low + high) / 2);
-      if (endOffsets[middle] <= offset) {
-        low = middle + 1;
-      } else {
-        high = middle;
-      }
+  findIndexes(word) {
+    const {joinedText, indexesByLineEnd} = this;
+    const indexes = [];
+    let offset = joinedText.indexOf(word);
+    while (offset !== -1) {
+      const lineEnd = joinedText.indexOf('\n', offset);
+      indexes.push(indexesByLineEnd.get(lineEnd));
+      offset = joinedText.indexOf(word, lineEnd);
     }
-    return low;
+    return indexes;
   }
 }

@@ -1,3 +1,4 @@
+import {MIRROR_DIRECTORY} from '../services/mirror/shareMirror';
 import {PhotoCache} from '../services/photos/PhotoCache';
 import {UserDatabase} from '../services/storage/UserDatabase';
 import {CatalogStore} from './CatalogStore';
@@ -26,27 +27,31 @@ export class UserStores {
     const catalog = new CatalogStore({database, session});
     const customers = new CustomerStore({database, userId});
     const photos = new PhotoCache({files: services.files, api, userId});
-    return new UserStores(database, queryClient, {
-      catalog,
-      customers,
-      orders,
-      photos,
-      drafts: new DraftStore({session, catalog, customers, orders}),
-      purchaseHistory: new PurchaseHistoryStore({orders, customers}),
-      mirrorEmails: new MirrorEmailStore({database}),
-      sync: new SyncStore({
-        services,
-        api,
-        credentials,
-        queryClient,
-        database,
-        session,
+    return new UserStores(
+      {database, queryClient, files: services.files},
+      {
+        catalog,
+        customers,
+        orders,
         photos,
-      }),
-    });
+        drafts: new DraftStore({session, catalog, customers, orders}),
+        purchaseHistory: new PurchaseHistoryStore({orders, customers}),
+        mirrorEmails: new MirrorEmailStore({database}),
+        sync: new SyncStore({
+          services,
+          api,
+          credentials,
+          queryClient,
+          database,
+          session,
+          photos,
+        }),
+      },
+    );
   }
 
-  constructor(database, queryClient, stores) {
+  constructor({database, queryClient, files}, stores) {
+    this.files = files;
     this.database = database;
     this.queryClient = queryClient;
     this.stores = stores;
@@ -62,6 +67,7 @@ export class UserStores {
 
   async erase() {
     await this.stores.photos.clear();
+    await this.files.remove(MIRROR_DIRECTORY);
     await this.database.erase();
   }
 

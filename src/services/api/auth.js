@@ -1,14 +1,18 @@
 import {readBody} from './ApiError';
 
-export const ANONYMOUS = {isAnonymous: true};
+export /** @typedef {import('./schema').components['schemas']} Schemas */
+
+const ANONYMOUS = {isAnonymous: true};
 
 export const hasTokens = body => body.accessToken && body.refreshToken;
 
+/** @returns {Promise<Schemas['AuthResponse']>} */
 export async function logIn(api, {email, password}) {
   const response = await api.post('/auth/login', {email, password}, ANONYMOUS);
   return readBody(response, hasTokens);
 }
 
+/** @returns {Promise<Schemas['TokenPair']>} */
 export async function refreshTokens(api, refreshToken) {
   const response = await api.post('/auth/refresh', {refreshToken}, ANONYMOUS);
   return readBody(response, hasTokens);

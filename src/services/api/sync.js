@@ -1,11 +1,17 @@
 import {readBody} from './ApiError';
 
+/** @typedef {import('./schema').components['schemas']} Schemas */
+
+/** @returns {Promise<Schemas['SyncStatus']>} */
 export async function getSyncStatus(api, signal) {
   const response = await api.get('/sync/status', {signal});
   return readBody(response, body => body.user && body.entities && body.prices);
 }
 
-/** `params` is `{entity, since, priceTableId}`. */
+/**
+ * `params` is `{entity, since, priceTableId}`.
+ * @returns {Promise<import('./schema').paths['/sync/pull']['get']['responses'][200]['content']['application/json']>}
+ */
 export async function pullPage(api, params, signal) {
   const response = await api.get('/sync/pull', {params, signal});
   return readBody(
@@ -14,7 +20,10 @@ export async function pullPage(api, params, signal) {
   );
 }
 
-/** Returns one result for each of `entries`, in the same order. */
+/**
+ * @param {Schemas['PushEntry'][]} entries
+ * @returns {Promise<Schemas['PushResult'][]>} one for each entry, in the same order
+ */
 export async function pushEntries(api, entries, signal) {
   const response = await api.post('/sync/push', {entries}, {signal});
   const findResult = (body, {id}) =>

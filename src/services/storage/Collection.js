@@ -17,6 +17,8 @@ const EMPTY_MANIFEST = {startIndex: 0, endIndex: 0, cost: 0, baseCost: 0};
 export class Collection {
   isLoaded = false;
   recordMap = new RecordMap();
+  /** A collection with the same ids, whose id strings are reused to save memory. */
+  idSource = null;
 
   /** A corrupt collection is emptied, with `onCorruption(transaction)`. */
   constructor(database, name, onCorruption) {
@@ -125,8 +127,21 @@ export class Collection {
       () => this.reset(transaction),
     );
     const recordsById = new Map();
-    chunks?.forEach(rows => applyRows(recordsById, rows));
+    for (const rows of chunks ?? []) {
+      this.idSource?.shareIds(rows);
+      applyRows(recordsById, rows);
+    }
     return recordsById;
+  }
+
+  shareIds(rows) {
+    const {records} = this.recordMap;
+    for (const row of rows) {
+      const record = records.get(row.id);
+      if (record) {
+        row.id = record.id;
+      }
+    }
   }
 
   async reset(transaction) {

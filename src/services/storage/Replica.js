@@ -92,7 +92,8 @@ export class Replica {
 
   getTargets(feed) {
     if (!this.targetsByFeed.has(feed)) {
-      this.addTable(feed);
+      // Only price feeds are registered on first use.
+      this.addTable(feed).idSource = this.itemSummaries;
     }
     return this.targetsByFeed.get(feed);
   }

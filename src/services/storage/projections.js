@@ -24,8 +24,26 @@ export function summarizeItem({id, erpCode, name, category, unit, photoKeys}) {
   };
 }
 
-export function summarizeOrder({lines, notes, ...summary}) {
-  return {...summary, lineCount: lines.length};
+/** The fields that lists show. The whole history's summaries are held in memory. */
+export function summarizeOrder(order) {
+  return {
+    id: order.id,
+    customerId: order.customerId,
+    customerName: order.customerName,
+    erpNumber: order.erpNumber,
+    paymentTermId: order.paymentTermId,
+    total: order.total,
+    lineCount: order.lines.length,
+    status: order.status,
+    syncState: order.syncState,
+    rejectCode: order.rejectCode,
+    rejectParams: order.rejectParams,
+    rejectReason: order.rejectReason,
+    replacesOrderId: order.replacesOrderId,
+    createdAt: order.createdAt,
+    submittedAt: order.submittedAt,
+    updatedAt: order.updatedAt,
+  };
 }
 
 export function selectRejectedCustomers(customers) {
