@@ -8,6 +8,7 @@ import {
 } from '../domain/orderDraft';
 import {copyLine, createRepeatedLine} from '../domain/orderLine';
 import {findCustomerViolation, RuleError} from '../domain/orderRules';
+import {isSale} from '../domain/orderStatus';
 import {DraftEditor} from './DraftEditor';
 
 /** Creates drafts and gives access to the active one. */
@@ -62,7 +63,14 @@ export class DraftStore {
       await orders.setActiveOrderId(emptyDraft.id);
       return orders.loadOrder(emptyDraft.id);
     }
-    return this.saveNewDraft(customer, {});
+    await orders.loadSummaries();
+    const lastSale = orders.summaries.find(
+      order => order.customerId === customer.id && isSale(order),
+    );
+    const lastOrder = lastSale && (await orders.loadOrder(lastSale.id));
+    return this.saveNewDraft(customer, {
+      paymentTermId: lastOrder?.paymentTermId,
+    });
   }
 
   /** A new draft with the items and quantities of `order`, at today's prices. */

@@ -14,4 +14,4 @@ export const LinePhoto = observer(function LinePhoto({itemId}) {
   );
 });
 
-const styles = StyleSheet.create({photo: {width: 48, height: 48}});
+const styles = StyleSheet.create({photo: {width: 48, height: 48, padding: 4}});

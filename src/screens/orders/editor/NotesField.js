@@ -26,7 +26,6 @@ export const NotesField = observer(function NotesField({editor}) {
       label={t('notes')}
       isLabelHidden
       placeholder={t('notes')}
-      icon="edit"
       multiline
       value={notes}
       onChangeText={saveNotes}
