@@ -67,9 +67,8 @@ export class DraftStore {
     const lastSale = orders.summaries.find(
       order => order.customerId === customer.id && isSale(order),
     );
-    const lastOrder = lastSale && (await orders.loadOrder(lastSale.id));
     return this.saveNewDraft(customer, {
-      paymentTermId: lastOrder?.paymentTermId,
+      paymentTermId: lastSale?.paymentTermId,
     });
   }
 
