@@ -134,6 +134,11 @@ module.exports = [
     languageOptions: {globals: globals.browser},
   },
   {
+    // Playwright's fixtures call a function named `use`, which is not React's.
+    files: ['e2e/**'],
+    rules: {'react-hooks/rules-of-hooks': 'off'},
+  },
+  {
     files: ['dev/testing/**', 'dev/simulation/**'],
     languageOptions: {globals: globals.jest},
   },

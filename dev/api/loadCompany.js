@@ -114,7 +114,6 @@ function loadCustomers(database, {feeds, pendingCustomers}) {
         ...customer,
         id: getCustomerId(code),
         erpCode: code,
-        erpVersion: Number(version),
         priceTableId: getPriceTableId(priceTableCode),
         policyId: getPolicyId(policyCode),
         status: isBlocked ? 'blocked' : 'active',

@@ -1,8 +1,7 @@
 import {readFileSync} from 'node:fs';
 import {findPicture} from '../data/pictures';
-import {findCustomer, pushCustomer} from './customers';
 import {HttpError} from './HttpError';
-import {findOwnOrder, pushOrder} from './orders';
+import {findOwnOrder} from './orders';
 import {
   getStatus,
   pullPage,
@@ -10,13 +9,7 @@ import {
   serializeMirrorEmail,
   serializeUser,
 } from './pull';
-
-const MAX_PUSH_ENTRY_COUNT = 100;
-
-const PUSH_HANDLERS = {
-  customer: {applyEntry: pushCustomer, findRecord: findCustomer},
-  order: {applyEntry: pushOrder, findRecord: findOwnOrder},
-};
+import {pushEntries} from './push';
 
 function signIn({body}, {database, sessions}) {
   const {user, tokens} = sessions.signIn(body);
@@ -32,50 +25,6 @@ function signIn({body}, {database, sessions}) {
 function signOut({body}, {sessions}) {
   sessions.signOut(body.refreshToken);
   return {status: 204};
-}
-
-/** Applies `entry` once per (user, entry id). A repeat replays the outcome with the current record. */
-function pushEntry(api, user, entry) {
-  const {database} = api;
-  const {applyEntry, findRecord} = PUSH_HANDLERS[entry.entity];
-  const outcomeId = `${user.id}/${entry.id}`;
-  if (!database.get('pushOutcome', outcomeId)) {
-    if (api.failingRecordIds.has(entry.recordId)) {
-      return {
-        id: entry.id,
-        status: 'failed',
-        code: 'internal_error',
-        params: {},
-        reason: null,
-        erpNumber: null,
-        record: null,
-      };
-    }
-    database.save('pushOutcome', {
-      id: outcomeId,
-      violation: applyEntry(database, user, entry),
-    });
-  }
-  const {violation} = database.get('pushOutcome', outcomeId);
-  const record = findRecord(database, user, entry.recordId);
-  return {
-    id: entry.id,
-    status: violation ? 'rejected' : 'uploaded',
-    code: violation?.code ?? null,
-    params: violation ? (violation.params ?? {}) : null,
-    reason: null,
-    erpNumber: record?.erpNumber ?? null,
-    record,
-  };
-}
-
-function pushEntries({user, body}, api) {
-  if (body.entries.length > MAX_PUSH_ENTRY_COUNT) {
-    throw new HttpError(413, 'payload_too_large');
-  }
-  const results = body.entries.map(entry => pushEntry(api, user, entry));
-  api.runWorker();
-  return {body: {results}};
 }
 
 function queueMirrorEmail({user, params, headers, body}, api) {

@@ -15,6 +15,7 @@ function logRequest(request, response, next) {
     status: null,
   };
   request.account.requests.push(entry);
+  request.logEntry = entry;
   response.on('finish', () => {
     entry.status = response.statusCode;
   });
@@ -38,6 +39,8 @@ async function applyBehavior(request, _response, next) {
   }
   if (mode === 'delay') {
     await delay(delayMs, undefined, {ref: false});
+    // A request whose client has gone keeps running in the ERP until now.
+    request.logEntry.endedAt &&= performance.now();
   }
   next();
 }

@@ -6,6 +6,7 @@ import {createDatabaseIfMissing} from './postgres';
 import {findPythonBinDirectory} from './python';
 import {checkRedis} from './redis';
 import {HOST, ServiceProcess} from './ServiceProcess';
+import {reportError} from './SetupError';
 import {StackClient} from './StackClient';
 
 // Intervals are short, so that the stand-ins' changes show up while one watches.
@@ -40,14 +41,18 @@ export class Stack {
     Object.assign(this, {directory, logDirectory, ports, onCrash});
   }
 
-  /** Cleanups run in reverse order in `stop`. */
+  /** `stop` runs every cleanup, in reverse order, even when one fails. */
   addCleanup(cleanup) {
     this.cleanups.push(cleanup);
   }
 
   async stop() {
     while (this.cleanups.length > 0) {
-      await this.cleanups.pop()();
+      try {
+        await this.cleanups.pop()();
+      } catch (error) {
+        reportError(error);
+      }
     }
   }
 
@@ -100,7 +105,7 @@ export class Stack {
       name,
       command,
       port,
-      environment: this.config.environment,
+      environment: this.config?.environment,
       logFile: this.logDirectory && path.join(this.logDirectory, `${name}.log`),
       onCrash: this.onCrash,
     });

@@ -12,7 +12,7 @@ export async function runWithStack(stack, action) {
     stack.onCrash = reject;
   });
   await Promise.race([action(), interruption]).catch(reportError);
-  await stack.stop().catch(reportError);
+  await stack.stop();
   process.exit();
 }
 
