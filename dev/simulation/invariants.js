@@ -38,6 +38,8 @@ export async function assertSubmissionsExistOnce({api, history}) {
     expect(ALLOWED_COUNTS[outcome]).toContain(orders.length);
     for (const order of orders) {
       expect(pickSellerValues(order)).toEqual(values);
+      // This code would mean that the order overtook its new customer.
+      expect(order.rejectCode).not.toBe('customer_not_found');
       expect(
         order.status === 'rejected' ? order.rejectCode : order.erpNumber,
       ).toBeTruthy();
