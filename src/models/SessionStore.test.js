@@ -151,6 +151,7 @@ describe('a removed seller', () => {
     const {files, keychain} = phone.services;
     const photoPath = `photos/${getUserId('ana')}/thumbnail-sugar.webp`;
     await files.writeFile(photoPath, new Uint8Array(1));
+    await files.writeFile('mirrors/order.pdf', new Uint8Array(1));
 
     await phone.stores.session.confirmRemoval();
 
@@ -161,6 +162,7 @@ describe('a removed seller', () => {
     });
     expect(phone.getStoredValues().size).toBe(0);
     expect(await files.findUri(photoPath)).toBeNull();
+    expect(await files.findUri('mirrors/order.pdf')).toBeNull();
     expect(await keychain.loadTokens()).toBeNull();
   });
 });

@@ -36,6 +36,9 @@ function isOutdated(replica, {feed, version}) {
 async function pullFeed({api, database, signal}, source, onProgress) {
   const {feed, params, version} = source;
   let rowCount = 0;
+  if (isOutdated(database.replica, source)) {
+    onProgress(0);
+  }
   while (isOutdated(database.replica, source)) {
     const since = database.replica.getPosition(feed).cursor;
     const page = await pullPage(api, {...params, since}, signal);
