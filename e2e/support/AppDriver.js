@@ -32,7 +32,11 @@ export class AppDriver {
     await page
       .getByRole('button', {name: t('auth:signIn.action'), exact: true})
       .click();
-    await expect(page.getByRole('tab').first()).toBeVisible({
+    await this.waitForFirstSync();
+  }
+
+  async waitForFirstSync() {
+    await expect(this.page.getByRole('tab').first()).toBeVisible({
       timeout: FIRST_SYNC_TIMEOUT_MS,
     });
   }

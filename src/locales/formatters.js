@@ -73,6 +73,7 @@ function createDateFormatters(language) {
     formatRelativeDay,
     formatRecentTime: value =>
       isToday(parseDate(value)) ? formatTime(value) : formatDateTime(value),
+    formatDayAndMonth: value => formatPattern(value, 'd MMM'),
     formatWeekday: value => formatPattern(value, t('weekdayPattern')),
   };
 }

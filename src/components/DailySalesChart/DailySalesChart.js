@@ -16,7 +16,7 @@ const SPARSE_LABEL_COUNT = 4;
  */
 export function DailySalesChart({title, days}) {
   const {t} = useTranslation();
-  const {formatMoney, formatWeekday, formatRelativeDay, formatShortDate} =
+  const {formatMoney, formatWeekday, formatRelativeDay, formatDayAndMonth} =
     useFormatters();
   const [selectedDate, setSelectedDate] = useState(null);
   const selectedDay = days.find(day => day.date === selectedDate);
@@ -29,10 +29,12 @@ export function DailySalesChart({title, days}) {
     if (days.length <= DAYS_PER_WEEK) {
       return formatWeekday(day.date);
     }
-    const interval = Math.ceil(days.length / SPARSE_LABEL_COUNT);
-    return index % interval === Math.floor(interval / 2)
-      ? formatShortDate(day.date)
-      : '';
+    const interval = days.length / SPARSE_LABEL_COUNT;
+    // Labels sit in the middle of equal intervals, clear of the card's edges.
+    const labelIndex = Math.floor(
+      (Math.floor(index / interval) + 0.5) * interval,
+    );
+    return index === labelIndex ? formatDayAndMonth(day.date) : '';
   }
 
   const bars = days.map((day, index) => ({

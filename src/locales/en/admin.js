@@ -10,6 +10,9 @@ export const admin = {
     noResults: 'No seller found',
     noResultsMessage: 'Try another name or e-mail.',
     lastSync: 'Last sync: {{time}}',
+    limits_zero: 'No price table',
+    limits_one: '{{count}} table · up to {{maxDiscount}} off',
+    limits_other: '{{count}} tables · up to {{maxDiscount}} off',
     neverSynced: 'Not synced yet',
     invitedAt: 'Invited: {{time}}',
     status: {
@@ -23,7 +26,6 @@ export const admin = {
   sellerForm: {
     name: 'Name',
     emailHint: 'The invitation goes here and is valid for 7 days.',
-    fixedEmailHint: 'The sign-in address cannot be changed.',
     maxDiscount: 'Maximum discount',
     maxDiscountHint: 'On each order line.',
     priceTables: 'Allowed price tables',
@@ -133,7 +135,7 @@ export const admin = {
     importNow: 'Import now',
     notConnectedTitle: 'No ERP is connected',
     notConnectedMessage:
-      'The catalog, prices and customers come from your ERP. Support sets the connection up.',
+      'The catalog, prices and customers come from your ERP. Ask support to connect it.',
     contactSupport: 'Contact support',
     waiting: 'Waiting for the ERP',
     waitingForCustomer: 'Waits for its new customer.',

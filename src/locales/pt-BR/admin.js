@@ -10,6 +10,9 @@ export const admin = {
     noResults: 'Nenhum vendedor encontrado',
     noResultsMessage: 'Tente outro nome ou e-mail.',
     lastSync: 'Sincronizou: {{time}}',
+    limits_zero: 'Sem tabela de preço',
+    limits_one: '{{count}} tabela · até {{maxDiscount}}',
+    limits_other: '{{count}} tabelas · até {{maxDiscount}}',
     neverSynced: 'Ainda não sincronizou',
     invitedAt: 'Convite: {{time}}',
     status: {
@@ -23,7 +26,6 @@ export const admin = {
   sellerForm: {
     name: 'Nome',
     emailHint: 'O convite vai para este endereço e vale por 7 dias.',
-    fixedEmailHint: 'O endereço de acesso não pode ser alterado.',
     maxDiscount: 'Desconto máximo',
     maxDiscountHint: 'Em cada item do pedido.',
     priceTables: 'Tabelas de preço liberadas',

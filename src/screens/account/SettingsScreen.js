@@ -81,7 +81,7 @@ export const SettingsScreen = observer(function SettingsScreen({navigation}) {
       <CardList>
         <ListRow
           accessible
-          leading={<Avatar name={user.name} />}
+          leading={<Avatar name={user.name} size={36} />}
           title={user.name}
           subtitle={user.email}
         />

@@ -134,7 +134,7 @@ export function ErpConnectionScreen({navigation}) {
             />
           )}
           <Button
-            icon="download"
+            icon="refresh"
             label={t('erp.importNow')}
             isLoading={importMutation.isPending || status.isImporting}
             onPress={() => importMutation.mutate()}
@@ -146,7 +146,7 @@ export function ErpConnectionScreen({navigation}) {
       <ConnectionNotice query={query} />
       <ImportSummary status={status} />
       <WaitingOrders status={status} />
-      {status.lastImport?.feeds.length > 0 && (
+      {status.lastImport?.feeds.some(feed => !feed.failureCode) && (
         <ImportReport feeds={status.lastImport.feeds} />
       )}
     </Screen>

@@ -25,13 +25,14 @@ export function SellerFields({form, isNew, priceTables}) {
           autoComplete="off"
           {...buildNextKeyProps(isNew ? 'email' : 'maxDiscountPct')}
         />
-        <EmailField
-          control={control}
-          hint={t(isNew ? 'sellerForm.emailHint' : 'sellerForm.fixedEmailHint')}
-          readOnly={!isNew}
-          autoComplete="off"
-          {...buildNextKeyProps('maxDiscountPct')}
-        />
+        {isNew && (
+          <EmailField
+            control={control}
+            hint={t('sellerForm.emailHint')}
+            autoComplete="off"
+            {...buildNextKeyProps('maxDiscountPct')}
+          />
+        )}
         <AccountField
           control={control}
           name="maxDiscountPct"

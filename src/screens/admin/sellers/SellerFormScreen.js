@@ -144,7 +144,7 @@ export const SellerFormScreen = observer(function SellerFormScreen({
       <ConnectionNotice />
       {seller && (
         <CardList>
-          <SellerRow seller={seller} />
+          <SellerRow seller={seller} detail={seller.email} />
         </CardList>
       )}
       {status === 'invitationUndelivered' && (

@@ -10,7 +10,7 @@ const STATUS_TONES = {
   removed: 'neutral',
 };
 
-export function SellerRow({seller, onPress}) {
+export function SellerRow({seller, detail, onPress}) {
   const {t} = useTranslation('admin');
   const {formatRecentTime} = useFormatters();
   const {status, lastSyncAt, invitedAt} = seller;
@@ -30,7 +30,7 @@ export function SellerRow({seller, onPress}) {
       accessible
       leading={<Avatar name={seller.name} />}
       title={seller.name}
-      subtitle={describeActivity()}
+      subtitle={`${detail}\n${describeActivity()}`}
       trailing={
         <Badge
           tone={STATUS_TONES[status]}

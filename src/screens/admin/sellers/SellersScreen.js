@@ -10,6 +10,7 @@ import {
   SearchField,
 } from '../../../components';
 import {normalizeSearchText, splitSearchWords} from '../../../domain/search';
+import {useFormatters} from '../../../hooks/useFormatters';
 import {ROUTES} from '../../../navigation/routes';
 import {ConnectionNotice} from '../ConnectionNotice';
 import {QueryPlaceholder} from '../QueryPlaceholder';
@@ -30,7 +31,13 @@ function searchSellers(sellers, text) {
 function SellerList({sellers, onSelect}) {
   const {t} = useTranslation('admin');
   const [text, setText] = useState('');
+  const {formatPercent} = useFormatters();
   const matches = searchSellers(sellers, text);
+  const describeLimits = seller =>
+    t('sellers.limits', {
+      count: seller.allowedPriceTableIds.length,
+      maxDiscount: formatPercent(seller.maxDiscountPct),
+    });
 
   return (
     <>
@@ -47,6 +54,7 @@ function SellerList({sellers, onSelect}) {
             <SellerRow
               key={seller.id}
               seller={seller}
+              detail={describeLimits(seller)}
               onPress={() => onSelect(seller)}
             />
           ))}
