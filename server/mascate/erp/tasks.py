@@ -31,6 +31,10 @@ from mascate.orders.models import Order
 from mascate.settings import get_settings
 from mascate.worker import celery_app, enqueue_after_commit
 
+# The sweep or the next poll replaces an expired task. Without expiry, a backlog would be
+# queued once more by every sweep.
+TASK_EXPIRY_SECONDS = 60
+
 logger = structlog.get_logger()
 
 
@@ -39,12 +43,12 @@ def request_import(session: Session, company_id: UUID) -> None:
     enqueue_after_commit(session, import_company, str(company_id))
 
 
-@celery_app.task
+@celery_app.task(expires=TASK_EXPIRY_SECONDS)
 def import_company(company_id: str) -> None:
     run_requested_import(UUID(company_id))
 
 
-@celery_app.task
+@celery_app.task(expires=TASK_EXPIRY_SECONDS)
 def submit_customer(company_id: str, customer_id: str) -> None:
     send_customer(UUID(company_id), UUID(customer_id))
     with open_session() as session:
@@ -53,12 +57,12 @@ def submit_customer(company_id: str, customer_id: str) -> None:
             enqueue_after_commit(session, submit_order, company_id, str(order_id))
 
 
-@celery_app.task
+@celery_app.task(expires=TASK_EXPIRY_SECONDS)
 def submit_order(company_id: str, order_id: str) -> None:
     send_order(UUID(company_id), UUID(order_id))
 
 
-@celery_app.task
+@celery_app.task(expires=TASK_EXPIRY_SECONDS)
 def refresh_stock(company_id: str, *item_codes: str) -> None:
     """Follow a webhook. A read that is already running may predate the change, so wait for it."""
     company_uuid = UUID(company_id)
@@ -76,7 +80,7 @@ def refresh_stock(company_id: str, *item_codes: str) -> None:
             import_all_stock(company_uuid, connector)
 
 
-@celery_app.task
+@celery_app.task(expires=TASK_EXPIRY_SECONDS)
 def poll_stock(company_id: str) -> None:
     company_uuid = UUID(company_id)
     with try_lock(LockScope.STOCK, company_uuid) as is_locked, _handle_read_failure(company_uuid):
@@ -85,7 +89,7 @@ def poll_stock(company_id: str) -> None:
                 import_all_stock(company_uuid, connector)
 
 
-@celery_app.task
+@celery_app.task(expires=TASK_EXPIRY_SECONDS)
 def poll_order_statuses(company_id: str) -> None:
     company_uuid = UUID(company_id)
     with (
@@ -142,7 +146,7 @@ def add_periodic_tasks(sender: Celery, **_: Any) -> None:
         (settings.erp_order_status_interval_seconds, schedule_order_status_polls),
         (settings.erp_sweep_interval_seconds, sweep_pending_work),
     ]:
-        sender.add_periodic_task(interval_seconds, task.s())
+        sender.add_periodic_task(interval_seconds, task.s(), expires=interval_seconds)
 
 
 def _list_ready_connections(session: Session) -> list[ErpConnection]:

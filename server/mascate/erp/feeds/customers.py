@@ -29,7 +29,7 @@ from mascate.erp.submissions.attempts import pop_attempt
 from mascate.sync.models import Entity
 from mascate.sync.watermark import advance_watermark
 
-BATCH_SIZE = 200
+BATCH_SIZE = 100
 
 # A customer's columns by name.
 StoredCustomer = dict[str, Any]

@@ -31,7 +31,7 @@ PARTY_FIELDS = [
     "addresses.postal_code",
     "addresses.subdivision.code",
 ]
-TAX_ID_TYPES = ("br_vat", "br_cnpj", "br_cpf")
+TAX_ID_TYPES = ("br_vat", "br_cpf")
 EMAIL_TYPES = ("email",)
 PHONE_TYPES = ("mobile", "phone")
 

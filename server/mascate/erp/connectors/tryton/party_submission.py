@@ -75,7 +75,7 @@ def _normalize_details(customer: CustomerDetails) -> Row:
 
 
 def _build_party_values(rpc: TrytonRpc, customer: CustomerDetails, party: Row) -> Row:
-    tax_id_type = "br_cpf" if len(customer.tax_id or "") == CPF_LENGTH else "br_cnpj"
+    tax_id_type = "br_cpf" if len(customer.tax_id or "") == CPF_LENGTH else "br_vat"
     identifier = find_by_type(party["identifiers."], TAX_ID_TYPES)
     email = find_by_type(party["contact_mechanisms."], EMAIL_TYPES)
     phone = find_by_type(party["contact_mechanisms."], PHONE_TYPES)

@@ -17,12 +17,7 @@ TIER_PATTERN = re.compile(r"(?P<min_total>\d+(\.\d{1,2})?)\s*:\s*(?P<pct>\d+(\.\
 
 def read_payment_terms(rpc: TrytonRpc) -> Iterator[FeedPage]:
     for terms in rpc.search_pages("account.invoice.payment_term", [], ["name", "lines"]):
-        yield FeedPage(
-            [
-                {"code": str(term["id"]), "label": term["name"], "installments": len(term["lines"])}
-                for term in terms
-            ]
-        )
+        yield FeedPage([_build_payment_term(term) for term in terms])
 
 
 def read_policies(rpc: TrytonRpc) -> Iterator[FeedPage]:
@@ -37,6 +32,11 @@ def read_policy_products(rpc: TrytonRpc) -> list[Row]:
         [["template.attribute_set.name", "=", POLICY_ATTRIBUTE_SET]],
         ["code", "name", "attributes"],
     )
+
+
+def _build_payment_term(term: Row) -> Row:
+    # A term without lines is paid at once.
+    return {"code": str(term["id"]), "label": term["name"], "installments": len(term["lines"]) or 1}
 
 
 def _build_policy(product: Row, term_codes: dict[str, str]) -> Row:

@@ -75,7 +75,7 @@ class TrytonRpc:
         return [row for page in self.search_pages(model, domain, fields, **context) for row in page]
 
     def get_required_row(self, model: str, domain: Domain, fields: Sequence[str]) -> Row:
-        """Return a record that docs/tryton.md asks the administrator to create."""
+        """Return the first match. Without one, the Tryton setup or the access rights are wrong."""
         rows = self.search_rows(model, domain, fields)
         if not rows:
             raise ErpError(FailureCode.SETUP_INCOMPLETE, f"Tryton has no {model} matching {domain}")

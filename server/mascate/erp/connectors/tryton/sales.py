@@ -7,7 +7,7 @@ from mascate.erp.connector import FeedPage
 from mascate.erp.connectors.tryton.money import convert_to_cents
 from mascate.erp.connectors.tryton.rpc import Row, TrytonRpc, TrytonUserError
 from mascate.erp.connectors.tryton.sale_values import build_sale_values
-from mascate.erp.errors import ErpRejectionError
+from mascate.erp.errors import ErpError, ErpRejectionError, FailureCode
 from mascate.erp.records import OrderStatusRecord, OrderSubmission
 
 SALE_FIELDS = ["reference", "number", "state", "invoice_state", "shipment_state", "total_amount"]
@@ -29,9 +29,14 @@ def submit_sale(rpc: TrytonRpc, order_id: UUID, order: OrderSubmission) -> Order
     sale, *duplicates = _find_sales(rpc, [order_id])
     if draft_ids := [each["id"] for each in duplicates if each["state"] == "draft"]:
         rpc.call("sale.sale", "delete", draft_ids)
+    if sale["state"] == "draft":
+        sale = _advance_sale(rpc, sale, "quote")
+    if sale["state"] == "quotation":
+        sale = _advance_sale(rpc, sale, "confirm")
     if sale["state"] in UNCONFIRMED_STATES:
-        _confirm_sale(rpc, sale["id"])
-        [sale] = rpc.call("sale.sale", "read", [sale["id"]], SALE_FIELDS)
+        raise ErpError(
+            FailureCode.UNAVAILABLE, f"sale {sale['id']} stayed in state {sale['state']}"
+        )
     return OrderStatusRecord.model_validate(_build_status(sale))
 
 
@@ -53,16 +58,26 @@ def _find_sales(rpc: TrytonRpc, order_ids: Sequence[UUID]) -> list[Row]:
     )
 
 
-def _confirm_sale(rpc: TrytonRpc, sale_id: int) -> None:
+def _advance_sale(rpc: TrytonRpc, sale: Row, transition: str) -> Row:
     try:
-        # Tryton ignores a transition that does not start from the sale's state.
-        rpc.call("sale.sale", "quote", [sale_id])
-        rpc.call("sale.sale", "confirm", [sale_id])
+        rpc.call("sale.sale", transition, [sale["id"]])
     except TrytonUserError as error:
-        # The seller resends a rejected order under a new id, so its quotation must not stay.
-        rpc.call("sale.sale", "draft", [sale_id])
-        rpc.call("sale.sale", "delete", [sale_id])
-        raise ErpRejectionError(str(error)) from error
+        # Tryton also refuses a transition that an earlier, timed-out request has just made.
+        if _read_sale(rpc, sale["id"])["state"] == sale["state"]:
+            _delete_sale(rpc, sale)
+            raise ErpRejectionError(str(error)) from error
+    return _read_sale(rpc, sale["id"])
+
+
+def _read_sale(rpc: TrytonRpc, sale_id: int) -> Row:
+    return rpc.get_required_row("sale.sale", [["id", "=", sale_id]], SALE_FIELDS)
+
+
+def _delete_sale(rpc: TrytonRpc, sale: Row) -> None:
+    """The seller resends a rejected order under a new id, so its quotation must not stay."""
+    if sale["state"] == "quotation":
+        rpc.call("sale.sale", "draft", [sale["id"]])
+    rpc.call("sale.sale", "delete", [sale["id"]])
 
 
 def _build_status(sale: Row) -> Row:
