@@ -2,18 +2,16 @@
 
 import enum
 import importlib
-import importlib.util
-import pkgutil
 import uuid
 from datetime import UTC, datetime
 from decimal import Decimal
+from functools import cache
+from pathlib import Path
 from typing import Annotated, Any, ClassVar
 
 from sqlalchemy import BigInteger, DateTime, Enum, ForeignKey, MetaData, Numeric, Text, false, func
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB, UUID
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
-
-import mascate
 
 JsonObject = dict[str, Any]
 
@@ -73,11 +71,11 @@ class SyncedRecord(Base):
 
 def find_package_modules(module_name: str) -> list[str]:
     """Return the name of `mascate.<package>.<module_name>` for each package that has one."""
-    packages = [module.name for module in pkgutil.iter_modules(mascate.__path__) if module.ispkg]
-    names = [f"mascate.{package}.{module_name}" for package in packages]
-    return [name for name in names if importlib.util.find_spec(name)]
+    paths = Path(__file__).parent.glob(f"*/{module_name}.py")
+    return sorted(f"mascate.{path.parent.name}.{module_name}" for path in paths)
 
 
+@cache
 def load_metadata() -> MetaData:
     for name in find_package_modules("models"):
         importlib.import_module(name)

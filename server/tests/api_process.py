@@ -10,10 +10,13 @@ TIMEOUT_SECONDS = 120
 
 
 @contextmanager
-def run_api_process(log_path, **environment):
+def run_api_process(log_path, factory="mascate.main:create_app", **environment):
     """Start the API under uvicorn on a free loopback port, and yield a client for it."""
-    with socket.create_server(("127.0.0.1", 0)) as listener, log_path.open("w") as log_file:
-        arguments = ["--factory", "mascate.main:create_app", "--fd", str(listener.fileno())]
+    with (
+        socket.create_server(("127.0.0.1", 0), backlog=2048) as listener,
+        log_path.open("w") as log_file,
+    ):
+        arguments = ["--factory", factory, "--fd", str(listener.fileno())]
         process = subprocess.Popen(
             [sys.executable, "-m", "uvicorn", *arguments],
             env=os.environ | environment,

@@ -1,6 +1,5 @@
 """Tests share one migrated database of their own, whose rows are deleted after each test."""
 
-import os
 from contextlib import ExitStack
 from uuid import uuid4
 
@@ -13,11 +12,11 @@ from mascate.database import get_engine, open_session
 from mascate.main import create_app
 from mascate.migrations import upgrade_database
 from mascate.models import load_metadata
-from mascate.redis_client import get_redis
 from mascate.settings import get_settings
 from mascate.users.models import Role, User
 from mascate.worker import celery_app
 from tests import factories
+from tests.environment import delete_redis_keys, set_environment
 from tests.sync_requests import build_entry, build_line, build_order_payload
 from tests.temporary_database import create_temporary_database
 
@@ -27,18 +26,7 @@ pytest_plugins = ["tests.smtp_server"]
 @pytest.fixture(scope="session", autouse=True)
 def environment(tmp_path_factory):
     with create_temporary_database() as database_url:
-        os.environ.update(
-            DATABASE_URL=database_url,
-            REDIS_URL=os.environ.get("REDIS_URL", "redis://127.0.0.1:6379"),
-            REDIS_KEY_PREFIX=f"mascate-test-{uuid4().hex}:",
-            SIGNING_KEY=uuid4().hex,
-            ENCRYPTION_KEY=uuid4().hex,
-            PUBLIC_URL="https://mascate.example.com",
-            MEDIA_DIRECTORY=str(tmp_path_factory.mktemp("media")),
-            SMTP_HOST="127.0.0.1",
-            SMTP_SECURITY="none",
-            MAIL_FROM="orders@mascate.example.com",
-        )
+        set_environment(database_url, tmp_path_factory.mktemp("media"))
         password_context.update(bcrypt_sha256__rounds=4)
         upgrade_database()
         yield
@@ -51,9 +39,7 @@ def delete_stored_data(environment):
     with get_engine().begin() as connection:
         for table in reversed(load_metadata().sorted_tables):
             connection.execute(table.delete())
-    redis = get_redis()
-    for key in redis.scan_iter(f"{get_settings().redis_key_prefix}*", count=1000):
-        redis.delete(key)
+    delete_redis_keys()
 
 
 @pytest.fixture(autouse=True)
