@@ -1,6 +1,5 @@
 export {Avatar} from './Avatar/Avatar';
 export {Badge} from './Badge/Badge';
-export {BarChart} from './BarChart/BarChart';
 export {BottomBar} from './BottomBar/BottomBar';
 export {Button} from './Button/Button';
 export {ButtonRow} from './ButtonRow/ButtonRow';
@@ -17,7 +16,6 @@ export {Divider} from './Divider/Divider';
 export {EmptyState} from './EmptyState/EmptyState';
 export {ErrorState} from './ErrorState/ErrorState';
 export {ExpandableList} from './ExpandableList/ExpandableList';
-export {FittedAmount} from './FittedAmount/FittedAmount';
 export {FormTextField} from './FormTextField/FormTextField';
 export {Header} from './Header/Header';
 export {Icon} from './Icon/Icon';

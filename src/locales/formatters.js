@@ -74,7 +74,7 @@ function createDateFormatters(language) {
     formatRecentTime: value =>
       isToday(parseDate(value)) ? formatTime(value) : formatDateTime(value),
     formatDayAndMonth: value => formatPattern(value, 'd MMM'),
-    formatWeekday: value => formatPattern(value, t('weekdayPattern')),
+    formatWeekday: value => formatPattern(value, 'EEEE').slice(0, 3),
   };
 }
 

@@ -16,7 +16,7 @@ it.each([
   ['formatShortDate', '2027-02-01', '1 Feb', '1 fev'],
   ['formatShortDate', '2026-12-28', '28 Dec 2026', '28 dez 2026'],
   ['formatRelativeDay', '2027-03-11', 'Yesterday', 'Ontem'],
-  ['formatWeekday', '2027-03-13', 'Sat', 'sab'],
+  ['formatWeekday', '2027-03-13', 'Sat', 'sáb'],
   ['formatRecentTime', '2027-03-12T11:05:00Z', '8:05', '8:05'],
 ])('%s formats %p', (formatterName, value, expectedEn, expectedPtBR) => {
   expect([en[formatterName](value), ptBR[formatterName](value)]).toEqual([

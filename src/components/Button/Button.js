@@ -1,4 +1,5 @@
 import {ActivityIndicator, StyleSheet} from 'react-native';
+import {useIsCompact} from '../../hooks/useIsCompact';
 import {radius, sizes, spacing, useTheme} from '../../theme';
 import {Icon} from '../Icon/Icon';
 import {SpringPressable} from '../SpringPressable/SpringPressable';
@@ -33,6 +34,7 @@ export function Button({
 }) {
   const {fill, text} = getButtonColors(useTheme(), variant, disabled);
   const isSmall = size === 'small';
+  const isCompact = useIsCompact();
 
   return (
     <SpringPressable
@@ -42,6 +44,7 @@ export function Button({
       style={[
         styles.button,
         isSmall && styles.small,
+        isCompact && styles.compact,
         variant === 'text' && styles.textOnly,
         {backgroundColor: fill},
         style,
@@ -49,7 +52,7 @@ export function Button({
       {...pressableProps}
     >
       {isLoading && <ActivityIndicator aria-hidden color={text} />}
-      {icon && !isLoading && (
+      {icon && !isLoading && !isCompact && (
         <Icon
           name={icon}
           variant={iconVariant}
@@ -86,6 +89,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.md,
   },
+  compact: {paddingHorizontal: spacing.md},
   textOnly: {
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,

@@ -8,7 +8,6 @@ import ArrowRight2 from 'iconsax-react-nativejs/dist/esm/ArrowRight2';
 import Box from 'iconsax-react-nativejs/dist/esm/Box';
 import Briefcase from 'iconsax-react-nativejs/dist/esm/Briefcase';
 import Brush2 from 'iconsax-react-nativejs/dist/esm/Brush2';
-import Calendar from 'iconsax-react-nativejs/dist/esm/Calendar';
 import Call from 'iconsax-react-nativejs/dist/esm/Call';
 import Category from 'iconsax-react-nativejs/dist/esm/Category';
 import ChartSquare from 'iconsax-react-nativejs/dist/esm/ChartSquare';
@@ -26,9 +25,8 @@ import Eye from 'iconsax-react-nativejs/dist/esm/Eye';
 import EyeSlash from 'iconsax-react-nativejs/dist/esm/EyeSlash';
 import Gallery from 'iconsax-react-nativejs/dist/esm/Gallery';
 import GalleryAdd from 'iconsax-react-nativejs/dist/esm/GalleryAdd';
-import Global from 'iconsax-react-nativejs/dist/esm/Global';
 import Home2 from 'iconsax-react-nativejs/dist/esm/Home2';
-import Import from 'iconsax-react-nativejs/dist/esm/Import';
+import ImportCurve from 'iconsax-react-nativejs/dist/esm/ImportCurve';
 import InfoCircle from 'iconsax-react-nativejs/dist/esm/InfoCircle';
 import Lifebuoy from 'iconsax-react-nativejs/dist/esm/Lifebuoy';
 import Link1 from 'iconsax-react-nativejs/dist/esm/Link1';
@@ -46,14 +44,12 @@ import RowVertical from 'iconsax-react-nativejs/dist/esm/RowVertical';
 import SearchNormal1 from 'iconsax-react-nativejs/dist/esm/SearchNormal1';
 import Send2 from 'iconsax-react-nativejs/dist/esm/Send2';
 import Setting from 'iconsax-react-nativejs/dist/esm/Setting';
-import Shop from 'iconsax-react-nativejs/dist/esm/Shop';
 import ShoppingCart from 'iconsax-react-nativejs/dist/esm/ShoppingCart';
 import Stop from 'iconsax-react-nativejs/dist/esm/Stop';
 import TickSquare from 'iconsax-react-nativejs/dist/esm/TickSquare';
 import Sms from 'iconsax-react-nativejs/dist/esm/Sms';
 import TickCircle from 'iconsax-react-nativejs/dist/esm/TickCircle';
 import Trash from 'iconsax-react-nativejs/dist/esm/Trash';
-import User from 'iconsax-react-nativejs/dist/esm/User';
 import UserAdd from 'iconsax-react-nativejs/dist/esm/UserAdd';
 import UserRemove from 'iconsax-react-nativejs/dist/esm/UserRemove';
 import Warning2 from 'iconsax-react-nativejs/dist/esm/Warning2';
@@ -66,7 +62,6 @@ export const ICONS = {
   back: ArrowLeft2,
   branding: Brush2,
   briefcase: Briefcase,
-  calendar: Calendar,
   call: Call,
   cart: ShoppingCart,
   catalog: Box,
@@ -78,11 +73,10 @@ export const ICONS = {
   chevronRight: ArrowRight2,
   clock: Clock,
   close: CloseCircle,
-  company: Shop,
   customers: Profile2User,
   danger: Danger,
   document: DocumentText,
-  download: Import,
+  download: ImportCurve,
   edit: Edit2,
   email: Sms,
   erp: Data,
@@ -93,7 +87,6 @@ export const ICONS = {
   image: Gallery,
   imageAdd: GalleryAdd,
   info: InfoCircle,
-  language: Global,
   link: Link1,
   list: RowVertical,
   lock: Lock1,
@@ -114,7 +107,6 @@ export const ICONS = {
   support: Lifebuoy,
   sync: CloudChange,
   trash: Trash,
-  user: User,
   userAdd: UserAdd,
   userRemove: UserRemove,
   warning: Warning2,

@@ -21,7 +21,7 @@ export function DialogPicker({
       <View aria-hidden>{children}</View>
       <View style={styles.overlay}>
         <Picker
-          aria-label={label}
+          accessibilityLabel={label}
           mode="dialog"
           prompt={label}
           enabled={options.length > 0}

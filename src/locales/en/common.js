@@ -21,7 +21,6 @@ export const common = {
   syncNow: 'Sync now',
   today: 'Today',
   undo: 'Undo',
-  weekdayPattern: 'EEE',
   yesterday: 'Yesterday',
   itemCount_zero: 'No items',
   itemCount_one: '{{count}} item',

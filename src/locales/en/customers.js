@@ -23,6 +23,8 @@ export const customers = {
   notice: {
     rejected: 'Registration rejected',
     editRejected: 'Your changes were not applied',
+    yourVersion: 'Your version had:',
+    hideFromHome: 'Hide from Home',
     emptyValue: '(empty)',
     blocked: 'The office is not taking new orders from this customer.',
     pendingUpload:

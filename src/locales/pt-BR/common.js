@@ -21,7 +21,6 @@ export const common = {
   syncNow: 'Sincronizar agora',
   today: 'Hoje',
   undo: 'Desfazer',
-  weekdayPattern: 'EEEEEE',
   yesterday: 'Ontem',
   itemCount_zero: 'Nenhum item',
   itemCount_one: '{{count}} item',

@@ -22,6 +22,8 @@ export const customers = {
   notice: {
     rejected: 'Cadastro recusado',
     editRejected: 'Suas alterações não foram aplicadas',
+    yourVersion: 'A sua versão tinha:',
+    hideFromHome: 'Tirar do Início',
     emptyValue: '(em branco)',
     blocked: 'O escritório não está aceitando novos pedidos deste cliente.',
     pendingUpload:

@@ -30,7 +30,8 @@ function listContactLines({
   return [
     tradeName && tradeName !== legalName && legalName,
     joinParts(address, ' · '),
-    joinParts([phone && formatPhoneInput(phone), email], ' · '),
+    phone && formatPhoneInput(phone),
+    email,
   ].filter(Boolean);
 }
 
@@ -46,11 +47,13 @@ export function ContactCard({customer}) {
           <Text role="heading" variant="heading">
             {name}
           </Text>
-          <Text selectable variant="caption" color="textSecondary">
-            {formatTaxId(customer.taxId ?? '')}
-          </Text>
+          <View style={styles.registration}>
+            <Text selectable variant="caption" color="textSecondary">
+              {formatTaxId(customer.taxId ?? '')}
+            </Text>
+            <CustomerStatusBadge customer={customer} />
+          </View>
         </View>
-        <CustomerStatusBadge customer={customer} />
       </View>
       {contactLines.length > 0 && (
         <Text
@@ -71,5 +74,12 @@ const styles = StyleSheet.create({
   card: {gap: spacing.md},
   identity: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
   names: {flex: 1},
+  registration: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
   contactLines: {lineHeight: 20},
 });

@@ -9,11 +9,13 @@ import {
 } from '../../components';
 import {getCustomerName} from '../../domain/customer';
 import {formatTaxId} from '../../domain/taxId';
+import {useIsCompact} from '../../hooks/useIsCompact';
 import {usePullToSync} from '../../hooks/usePullToSync';
 import {CustomerStatusBadge} from './CustomerStatusBadge';
 
 export function CustomerList({customers, onSelect}) {
   const {onRefresh, isRefreshing} = usePullToSync();
+  const isCompact = useIsCompact();
   const listRef = useRef(null);
   useScrollToTop(listRef);
 
@@ -34,7 +36,7 @@ export function CustomerList({customers, onSelect}) {
           isLast={index === customers.length - 1}
         >
           <ListRow
-            leading={<Avatar name={getCustomerName(customer)} />}
+            leading={!isCompact && <Avatar name={getCustomerName(customer)} />}
             title={getCustomerName(customer)}
             subtitle={formatTaxId(customer.taxId ?? '')}
             trailing={<CustomerStatusBadge customer={customer} />}

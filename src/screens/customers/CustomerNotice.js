@@ -39,12 +39,19 @@ const RejectionNotice = observer(function RejectionNotice({customer}) {
     return null;
   }
 
+  const changeLines = describeChanges(
+    customer.rejectedChanges ?? {},
+    catalog.priceTables,
+    t,
+  );
   const lines = [
     getRejectionMessage(customer),
-    ...describeChanges(customer.rejectedChanges ?? {}, catalog.priceTables, t),
+    ...(changeLines.length > 0
+      ? [t('notice.yourVersion'), ...changeLines]
+      : []),
   ];
   const dismissAction = {
-    label: t('common:dismiss'),
+    label: t(isRegistration ? 'notice.hideFromHome' : 'common:dismiss'),
     onPress: () => customers.dismissRejection(customer.id).catch(showError),
   };
   return (

@@ -11,6 +11,7 @@ import {
   Text,
 } from '../../components';
 import {useErrorMessage} from '../../hooks/useErrorMessage';
+import {useIsCompact} from '../../hooks/useIsCompact';
 import {useLoad} from '../../hooks/useLoad';
 import {useStores} from '../../hooks/useStores';
 import {useOrderActions} from '../orders/useOrderActions';
@@ -19,6 +20,7 @@ export const DueCustomerList = observer(function DueCustomerList() {
   const {t} = useTranslation('home');
   const {purchaseHistory} = useStores();
   const {repeatOrder} = useOrderActions();
+  const isCompact = useIsCompact();
   const getErrorMessage = useErrorMessage();
   const {error, retry} = useLoad(
     useCallback(() => purchaseHistory.loadDueCustomers(), [purchaseHistory]),
@@ -43,7 +45,7 @@ export const DueCustomerList = observer(function DueCustomerList() {
         renderItem={dueCustomer => (
           <ListRow
             key={dueCustomer.customerId}
-            leading={<IconTile icon="clock" tone="warning" />}
+            leading={!isCompact && <IconTile icon="clock" tone="warning" />}
             title={dueCustomer.customerName}
             subtitle={t('due.lastOrder', {
               count: dueCustomer.daysSinceLastOrder,
