@@ -14,7 +14,9 @@ const getShareSheet = page => page.getByRole('dialog', {name: 'Share sheet'});
 async function inspectMirrorImage(image) {
   await image.decode();
   const {naturalWidth: width, naturalHeight: height} = image;
-  const context = new OffscreenCanvas(width, height).getContext('2d');
+  const context = new OffscreenCanvas(width, height).getContext('2d', {
+    willReadFrequently: true,
+  });
   context.drawImage(image, 0, 0);
   const lowerHalf = context.getImageData(0, height / 2, width, height / 2).data;
   const isDarkPixel = (value, index) => index % 4 === 0 && value < 100;

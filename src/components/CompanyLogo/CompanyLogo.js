@@ -45,8 +45,12 @@ export const CompanyLogo = observer(function CompanyLogo({size = 44}) {
 
 const createStyles = ({colors}) =>
   StyleSheet.create({
-    logoFrame: {overflow: 'hidden', backgroundColor: colors.logoBackground},
-    image: {width: '100%', height: '100%'},
+    logoFrame: {overflow: 'hidden'},
+    image: {
+      width: '100%',
+      height: '100%',
+      backgroundColor: colors.logoBackground,
+    },
     initialFrame: {
       alignItems: 'center',
       justifyContent: 'center',

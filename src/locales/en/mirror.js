@@ -5,11 +5,11 @@ export const mirror = {
   image: 'Image',
   pdf: 'PDF',
   pdfDescription: 'A4 document, ready to print',
-  pdfOnly: 'Too long to read as an image, so it goes as a PDF',
+  pdfOnly: 'Too long to send as an image',
   moreItems_one: 'and {{count}} more item in the PDF',
   moreItems_other: 'and {{count}} more items in the PDF',
   whatsApp: 'WhatsApp',
-  share: 'Share',
+  share: 'Share with another app',
   shareFailed:
     'The file could not be shared. Check your free space and try again.',
   invalidQuote: 'Finish this draft first',

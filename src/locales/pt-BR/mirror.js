@@ -5,11 +5,11 @@ export const mirror = {
   image: 'Imagem',
   pdf: 'PDF',
   pdfDescription: 'Documento A4, pronto para imprimir',
-  pdfOnly: 'Longo demais para ler como imagem, por isso vai em PDF',
+  pdfOnly: 'Longo demais para enviar como imagem',
   moreItems_one: 'e mais {{count}} item no PDF',
   moreItems_other: 'e mais {{count}} itens no PDF',
   whatsApp: 'WhatsApp',
-  share: 'Compartilhar',
+  share: 'Compartilhar em outro app',
   shareFailed:
     'Não foi possível compartilhar o arquivo. Confira o espaço livre e tente de novo.',
   invalidQuote: 'Termine o rascunho primeiro',
@@ -69,7 +69,7 @@ export const mirror = {
       offline: 'Será enviado ao reconectar',
       sending: 'Enviando…',
       stalled: 'Ainda não enviado: o servidor não respondeu',
-      sent: 'Enviado {{time}}',
+      sent: 'Enviado em {{time}}',
     },
     failures: {
       recipient_refused:

@@ -59,12 +59,7 @@ export const MirrorComposer = observer(function MirrorComposer({order}) {
   const format = mirror.fitsInImage ? selectedFormat : 'pdf';
   const {isSharing, shareWith} = useMirrorSharing(mirror, format, documentRef);
 
-  const header = (
-    <Header
-      title={t(mirror.isQuote ? 'sendQuote' : 'sendMirror')}
-      action={{label: t('share'), onPress: () => shareWith(sendToShareSheet)}}
-    />
-  );
+  const title = t(mirror.isQuote ? 'sendQuote' : 'sendMirror');
   const footer = (
     <BottomBar>
       <ButtonRow isEven>
@@ -89,7 +84,7 @@ export const MirrorComposer = observer(function MirrorComposer({order}) {
   );
 
   return (
-    <Screen header={header} footer={footer}>
+    <Screen header={<Header title={title} />} footer={footer}>
       {mirror.fitsInImage && (
         <SegmentedControl
           label={t('format')}
@@ -106,6 +101,13 @@ export const MirrorComposer = observer(function MirrorComposer({order}) {
       <ThemeProvider colorScheme="light">
         <MirrorDocument ref={documentRef} mirror={mirror} />
       </ThemeProvider>
+      <Button
+        label={t('share')}
+        icon="send"
+        variant="text"
+        disabled={isSharing}
+        onPress={() => shareWith(sendToShareSheet)}
+      />
       {isEmailSheetVisible && (
         <EmailSheet
           orderId={order.id}

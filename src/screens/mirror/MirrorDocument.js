@@ -7,6 +7,9 @@ import {radius, shadows, spacing, useTheme, useThemedStyles} from '../../theme';
 
 const MAX_WIDTH = 440;
 
+// Non-breaking hyphens keep an order number or a postal code on one row.
+const keepCodesWhole = text => text.replace(/-/g, '\u2011');
+
 // The customer receives this as a picture, whatever the seller's text size is.
 function PrintedText({variant = 'caption', ...textProps}) {
   return <Text allowFontScaling={false} variant={variant} {...textProps} />;
@@ -23,7 +26,7 @@ function Banner({mirror}) {
       </PrintedText>
       <View style={styles.trailingColumn}>
         <PrintedText variant="captionStrong" color="onPrimary" align="right">
-          {mirror.title}
+          {keepCodesWhole(mirror.title)}
         </PrintedText>
         <PrintedText variant="footnote" color="onPrimary" align="right">
           {mirror.date}
@@ -57,7 +60,7 @@ function Parties({mirror: {customer, facts}}) {
         </PrintedText>
         <PrintedText variant="captionStrong">{customer.name}</PrintedText>
         <PrintedText variant="footnote" color="textSecondary">
-          {customer.details.join('\n')}
+          {keepCodesWhole(customer.details.join('\n'))}
         </PrintedText>
       </View>
       <View style={[styles.trailingColumn, styles.facts]}>

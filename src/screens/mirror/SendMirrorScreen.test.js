@@ -69,6 +69,17 @@ describe('WhatsApp', () => {
   });
 });
 
+it('opens the share sheet on request although WhatsApp is installed', async () => {
+  const {user, services} = await openMirror('10505');
+  services.share.setWhatsAppInstalled(true);
+
+  await pressButton(user, 'Share with another app');
+
+  await waitFor(() =>
+    expect(services.share.requests).toMatchObject([{target: 'shareSheet'}]),
+  );
+});
+
 describe('e-mail', () => {
   it("goes to the customer's address by default", async () => {
     const app = await openMirror('10505');
@@ -98,7 +109,7 @@ describe('e-mail', () => {
 
   it('waits for a connection', async () => {
     const app = await openMirror('10505');
-    await act(() => app.services.connectivity.setOnline(false));
+    await act(async () => app.services.connectivity.setOnline(false));
 
     await sendEmail(app);
 

@@ -34,9 +34,6 @@ export function useMirrorSharing(mirror, format, documentRef) {
   }
 
   async function shareWith(send) {
-    if (isSharing) {
-      return;
-    }
     setSharing(true);
     try {
       const bytes =
