@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import Animated, {useAnimatedStyle, withSpring} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Icon, SpringPressable, Text} from '../components';
+import {useIsCompact} from '../hooks/useIsCompact';
 import {ActiveOrderBar} from '../screens/orders/ActiveOrderBar';
 import {
   fonts,
@@ -26,6 +27,7 @@ const TAB_KEYS = {
 function Tab({tabKey, isSelected, onPress}) {
   const {t} = useTranslation();
   const styles = useThemedStyles(createStyles);
+  const isCompact = useIsCompact();
   const color = isSelected ? 'primaryText' : 'textSecondary';
   const indicatorStyle = useAnimatedStyle(() => ({
     opacity: isSelected ? 1 : 0,
@@ -37,7 +39,7 @@ function Tab({tabKey, isSelected, onPress}) {
       role="tab"
       aria-selected={isSelected}
       onPress={onPress}
-      style={styles.tab}
+      style={[styles.tab, !isCompact && styles.evenTab]}
     >
       <View style={styles.iconArea}>
         <Animated.View style={[styles.indicator, indicatorStyle]} />
@@ -112,12 +114,14 @@ const createStyles = ({colors}) =>
     },
     tabs: {flexDirection: 'row'},
     tab: {
-      flex: 1,
+      flexGrow: 1,
+      flexShrink: 1,
       alignItems: 'center',
       gap: 2,
       paddingTop: spacing.sm,
       paddingBottom: spacing.xs,
     },
+    evenTab: {flexBasis: 0},
     iconArea: {
       alignItems: 'center',
       justifyContent: 'center',

@@ -1,27 +1,31 @@
 import {useState} from 'react';
-import {useWindowDimensions, View} from 'react-native';
-import {typography} from '../../theme';
+import {StyleSheet, View} from 'react-native';
 import {Text} from '../Text/Text';
 
-// Mean glyph width of a formatted amount in Inter Bold, relative to the font size.
-const GLYPH_WIDTH_RATIO = 0.61;
-
-/** An amount on one line, whose font shrinks to the available width. */
-export function FittedAmount({amount, variant, ...textProps}) {
-  const {fontScale} = useWindowDimensions();
-  const [width, setWidth] = useState(Infinity);
-  const fittingSize = width / (amount.length * GLYPH_WIDTH_RATIO * fontScale);
-  const fontSize = Math.min(typography[variant].fontSize, fittingSize);
+/** An amount on one line, scaled down when it is wider than its container. */
+export function FittedAmount({amount, ...textProps}) {
+  const [availableWidth, setAvailableWidth] = useState(0);
+  const [textWidth, setTextWidth] = useState(0);
+  const isTooWide = availableWidth > 0 && textWidth > availableWidth;
+  const scale = isTooWide ? availableWidth / textWidth : 1;
 
   return (
     <View
-      onLayout={({nativeEvent}) =>
-        setWidth(nativeEvent.layout.width || Infinity)
-      }
+      onLayout={({nativeEvent}) => setAvailableWidth(nativeEvent.layout.width)}
+      style={styles.container}
     >
-      <Text variant={variant} style={{fontSize}} {...textProps}>
-        {amount}
-      </Text>
+      <View
+        onLayout={({nativeEvent}) => setTextWidth(nativeEvent.layout.width)}
+        style={[styles.line, {transform: [{scale}]}]}
+      >
+        <Text {...textProps}>{amount}</Text>
+      </View>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  container: {overflow: 'hidden'},
+  // The negative margin lets the text take its natural width without wrapping.
+  line: {alignSelf: 'flex-start', marginRight: -1000, transformOrigin: 'left'},
+});

@@ -19,7 +19,7 @@ export function Notice({tone = 'error', icon, title, message, action, style}) {
 
   return (
     <View style={[styles.notice, {backgroundColor: tint}, style]}>
-      <View style={styles.body}>
+      <View style={[styles.body, Boolean(title) && styles.titledBody]}>
         {icon && <Icon name={icon} size={18} color={text} />}
         <View
           accessible
@@ -57,16 +57,20 @@ const styles = StyleSheet.create({
   notice: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
     paddingHorizontal: spacing.md,
     borderRadius: radius.control,
   },
   body: {flex: 1, flexDirection: 'row', gap: spacing.sm, paddingVertical: 10},
+  // Wide enough that, on a narrow phone, the action moves below the text.
+  titledBody: {minWidth: 210},
   texts: {flex: 1, gap: 2},
   action: {
     justifyContent: 'center',
     minWidth: sizes.touchTarget,
-    maxWidth: '40%',
+    maxWidth: '50%',
     minHeight: sizes.touchTarget,
   },
   actionLabel: {textDecorationLine: 'underline'},

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Text} from '../../components';
 import {CompanyLogo} from '../../components/CompanyLogo/CompanyLogo';
+import {useIsCompact} from '../../hooks/useIsCompact';
 import {useStores} from '../../hooks/useStores';
 import {spacing} from '../../theme';
 import {SyncBadge} from './SyncBadge';
@@ -19,20 +20,23 @@ function getDayPeriod(now) {
 export const HomeHeader = observer(function HomeHeader({now, onSync}) {
   const {t} = useTranslation('home');
   const {user, company} = useStores().session;
+  const isCompact = useIsCompact();
   const [firstName] = user.name.split(' ');
 
   return (
     <View style={styles.header}>
       <CompanyLogo size={44} />
       <View style={styles.titles}>
-        <Text
-          variant="caption"
-          color="textSecondary"
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-        >
-          {t(`greeting.${getDayPeriod(now)}`, {firstName})}
-        </Text>
+        {!isCompact && (
+          <Text
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
+            {t(`greeting.${getDayPeriod(now)}`, {firstName})}
+          </Text>
+        )}
         <Text
           role="heading"
           variant="heading"

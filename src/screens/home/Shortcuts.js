@@ -44,6 +44,6 @@ export function Shortcuts() {
 }
 
 const styles = StyleSheet.create({
-  card: {flexDirection: 'row', paddingHorizontal: spacing.xs},
-  shortcut: {flex: 1, alignItems: 'center', gap: 6},
+  card: {flexDirection: 'row', gap: spacing.xs, paddingHorizontal: spacing.xs},
+  shortcut: {flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 6},
 });
