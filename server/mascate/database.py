@@ -8,6 +8,11 @@ from sqlalchemy.orm import Session
 from mascate.settings import get_settings
 
 AFTER_COMMIT_KEY = "after_commit_callbacks"
+# The keepalives make PostgreSQL release the locks of a host that vanished, within a minute.
+SESSION_OPTIONS = (
+    "-c timezone=UTC -c tcp_keepalives_idle=30 -c tcp_keepalives_interval=10 "
+    "-c tcp_keepalives_count=3"
+)
 
 
 class CallbackSession(Session):
@@ -36,7 +41,7 @@ def get_engine() -> Engine:
         pool_size=settings.database_pool_size,
         pool_pre_ping=True,
         hide_parameters=True,
-        connect_args={"options": "-c timezone=UTC", "connect_timeout": 10},
+        connect_args={"options": SESSION_OPTIONS, "connect_timeout": 10},
     )
 
 

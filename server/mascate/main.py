@@ -1,3 +1,4 @@
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -70,4 +71,6 @@ def create_app() -> FastAPI:
     add_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
+    # A pull allocates enough to trigger full collections, which need not scan the start-up heap.
+    gc.freeze()
     return app

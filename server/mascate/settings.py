@@ -11,6 +11,7 @@ from pydantic import (
     PositiveInt,
     RedisDsn,
     SecretStr,
+    ValidationError,
 )
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
@@ -27,7 +28,7 @@ SecretKey = Annotated[SecretStr, Field(min_length=32)]
 class Settings(BaseSettings):
     """Read from environment variables of the same name in upper case."""
 
-    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+    model_config = SettingsConfigDict(env_ignore_empty=True)
 
     database_url: Annotated[str, Field(pattern=r"^postgres(ql)?(\+psycopg)?://", repr=False)]
     database_pool_size: PositiveInt = 10
@@ -63,4 +64,8 @@ class Settings(BaseSettings):
 
 @cache
 def get_settings() -> Settings:
-    return Settings()
+    try:
+        return Settings()
+    except ValidationError as error:
+        problems = [f"  {str(each['loc'][0]).upper()}: {each['msg']}" for each in error.errors()]
+        raise SystemExit("\n".join(["Invalid environment variables:", *problems])) from None

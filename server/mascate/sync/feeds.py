@@ -1,11 +1,11 @@
 """Which rows of each entity a user may pull, and in what form."""
 
-from collections.abc import Sequence
 from dataclasses import dataclass
-from typing import Any
+from datetime import datetime
+from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_
+from sqlalchemy import ColumnElement, Select, Text, and_
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from mascate.catalog import schemas as catalog
@@ -24,10 +24,15 @@ from mascate.sync.models import Entity
 from mascate.users.models import User
 
 
+class ChangedRow(NamedTuple):
+    id: UUID | str
+    updated_at: datetime
+    # Input for the feed's `record_schema`, or None if the phone must delete the record.
+    record: object | None
+
+
 @dataclass(frozen=True)
 class Feed:
-    """Reads the record's fields as plain columns, which is much faster than loading ORM objects."""
-
     model: type[SyncedRecord]
     id_column: InstrumentedAttribute[UUID]
     record_schema: type[Schema]
@@ -36,38 +41,55 @@ class Feed:
     def build_condition(self, user: User) -> ColumnElement[bool]:
         return self.model.company_id == user.company_id
 
-    def fetch_rows(self, session: Session, query: Select[Any]) -> Sequence[Any]:
-        """Return rows that have at least `id`, `updated_at` and `is_deleted`."""
+    def fetch_rows(self, session: Session, user: User, query: Select[Any]) -> list[ChangedRow]:
+        """Read the record's fields as plain columns, which is much faster than ORM objects."""
         names = [name for name in self.record_schema.model_fields if name != "id"]
-        columns = [getattr(self.model, name) for name in [*names, "updated_at", "is_deleted"]]
-        return session.execute(query.with_only_columns(self.id_column.label("id"), *columns)).all()
+        rows = session.execute(
+            query.with_only_columns(
+                # Pydantic parses a UUID faster than the driver does.
+                self.id_column.cast(Text),
+                self.model.updated_at,
+                self.model.is_deleted,
+                *(getattr(self.model, name) for name in names),
+            )
+        ).all()
+        return [
+            ChangedRow(
+                row_id,
+                updated_at,
+                None if is_deleted else dict(zip(names, values, strict=True), id=row_id),
+            )
+            for row_id, updated_at, is_deleted, *values in rows
+        ]
 
-    def build_record(self, row: Any, user: User) -> Schema | None:
-        """Return None for a row that the phone must delete."""
-        return None if row.is_deleted else self.record_schema.model_validate(row)
+
+class OrmFeed(Feed):
+    """Loads ORM objects, for records that are more than their own row's columns."""
+
+    def fetch_rows(self, session: Session, user: User, query: Select[Any]) -> list[ChangedRow]:
+        return [
+            ChangedRow(row.id, row.updated_at, self.build_record(row, user))
+            for row in session.scalars(query)
+        ]
+
+    def build_record(self, row: Any, user: User) -> object | None:
+        return None if row.is_deleted else row
 
 
-class EntityFeed(Feed):
-    """Loads ORM objects, for records that include related rows."""
-
-    def fetch_rows(self, session: Session, query: Select[Any]) -> Sequence[Any]:
-        return session.scalars(query).all()
-
-
-class CustomerFeed(EntityFeed):
-    def build_record(self, row: Customer, user: User) -> Schema | None:
+class CustomerFeed(OrmFeed):
+    def build_record(self, row: Customer, user: User) -> object | None:
         return build_customer_record(row, user)
 
 
-class OrderFeed(EntityFeed):
+class OrderFeed(OrmFeed):
     def build_condition(self, user: User) -> ColumnElement[bool]:
         return and_(super().build_condition(user), Order.seller_id == user.id)
 
-    def fetch_rows(self, session: Session, query: Select[Any]) -> Sequence[Any]:
-        return super().fetch_rows(session, query.options(*ORDER_RECORD_OPTIONS))
+    def fetch_rows(self, session: Session, user: User, query: Select[Any]) -> list[ChangedRow]:
+        return super().fetch_rows(session, user, query.options(*ORDER_RECORD_OPTIONS))
 
 
-class MirrorEmailFeed(EntityFeed):
+class MirrorEmailFeed(OrmFeed):
     def build_condition(self, user: User) -> ColumnElement[bool]:
         return and_(
             super().build_condition(user),

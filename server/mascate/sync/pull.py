@@ -33,7 +33,7 @@ def pull_page(session: Session, user: User, feed: Feed, since: str | None) -> Pu
     changes = select(feed.model).where(
         feed.build_condition(user), tuple_(*sort_key) > (cursor.updated_at, cursor.record_id)
     )
-    rows = feed.fetch_rows(session, changes.order_by(*sort_key).limit(feed.page_size + 1))
+    rows = feed.fetch_rows(session, user, changes.order_by(*sort_key).limit(feed.page_size + 1))
     has_more = len(rows) > feed.page_size
     rows = rows[: feed.page_size]
 
@@ -46,10 +46,10 @@ def pull_page(session: Session, user: User, feed: Feed, since: str | None) -> Pu
             updated_at=rows[-1].updated_at, record_id=rows[-1].id, remaining_count=remaining_count
         )
 
-    records_by_id = {row.id: feed.build_record(row, user) for row in rows}
-    return PullPage(
-        records=[record for record in records_by_id.values() if record],
-        deleted_ids=[record_id for record_id, record in records_by_id.items() if not record],
+    page_schema: type[PullPage[Any]] = PullPage[feed.record_schema]  # type: ignore[name-defined]
+    return page_schema(
+        records=[row.record for row in rows if row.record is not None],
+        deleted_ids=[row.id for row in rows if row.record is None],
         cursor=encode_cursor(cursor),
         has_more=has_more,
         remaining_count=remaining_count,
