@@ -1,9 +1,9 @@
 import {findCandidates} from './itemMatchingCandidates';
-import {readPastedLines} from './pastedOrder';
+import {MAX_REQUEST_LENGTH, readPastedLines} from './pastedOrder';
 
 const MAX_CANDIDATE_COUNT = 3;
-// A longer text is a paragraph, and each number in it would cost a search.
-const MAX_QUERY_LENGTH = 160;
+// WhatsApp's strikethrough, and the cross mark and prohibition emoji.
+const CANCELLATION_MARK = /~|\u274c|\ud83d\udeab/;
 
 /** The candidates that satisfy `predicate`, or all of them when none does. */
 function preferCandidates(candidates, predicate) {
@@ -18,8 +18,9 @@ function filterFitting(candidates) {
 /** The one candidate that the wording and the purchases single out, or null. */
 function selectCandidate(candidates) {
   const fitting = filterFitting(candidates);
-  const named = preferCandidates(fitting, each => each.extraWordCount === 0);
-  let remaining = preferCandidates(named, each => each.isPurchased);
+  let remaining = preferCandidates(fitting, each => !each.nameDoubt);
+  remaining = preferCandidates(remaining, each => each.extraWordCount === 0);
+  remaining = preferCandidates(remaining, each => each.isPurchased);
   if (new Set(remaining.map(each => each.productKey)).size === 1) {
     remaining = preferCandidates(remaining, each => !each.quantityDoubt);
     remaining = preferCandidates(remaining, each => each.extraTermCount === 0);
@@ -86,7 +87,7 @@ function createUncertainMatch(doubt, candidates) {
 
 function matchLine(line, context) {
   const interpretations = line.readings
-    .filter(reading => reading.query.length <= MAX_QUERY_LENGTH)
+    .filter(reading => reading.query.length <= MAX_REQUEST_LENGTH)
     .map(reading => ({reading, candidates: findCandidates(reading, context)}))
     .filter(interpretation => isPlausible(interpretation, line));
   if (interpretations.length === 0) {
@@ -102,12 +103,11 @@ function matchLine(line, context) {
     return createUncertainMatch(doubt, candidates);
   }
   const hasRival = hasRivalQuantity(selected, candidate, interpretations);
-  // WhatsApp strikes through text between tildes.
-  const isStruckThrough = line.text.includes('~');
+  const isCancelled = CANCELLATION_MARK.test(line.text);
   const doubt =
     candidate.nameDoubt ??
     candidate.quantityDoubt ??
-    (hasRival || isStruckThrough ? 'quantity' : null);
+    (hasRival || isCancelled ? 'quantity' : null);
   if (doubt) {
     const others = candidates.filter(other => other !== candidate);
     return createUncertainMatch(doubt, [candidate, ...others]);

@@ -1,9 +1,13 @@
 import {SIMILARITY} from './itemMatchingSpelling';
 import {readTerms} from './itemMatchingTerms';
 import {convertQuantity, isSoldBy} from './itemMatchingUnits';
+import {DERIVED_PRODUCTS} from './pastedOrderVocabulary';
 
 // From here on, a number without a unit can name a size: "honey 500".
 const MIN_BARE_SIZE = 50;
+const DERIVED_PRODUCT_KEYS = new Set(
+  readTerms(DERIVED_PRODUCTS.join(' ')).map(({key}) => key),
+);
 
 function isWord(term) {
   return term.kind === 'word';
@@ -55,7 +59,16 @@ function compareTerms(queryTerms, item, index) {
   return {extraTerms, missingTerms, wordSimilarities};
 }
 
-function findNameDoubt({missingTerms, wordSimilarities}) {
+/** The query's only word is an ingredient of the item rather than the item. */
+function isDerivedProduct({extraTerms, wordSimilarities}) {
+  return (
+    wordSimilarities.length === 1 &&
+    extraTerms.some(({key}) => DERIVED_PRODUCT_KEYS.has(key))
+  );
+}
+
+function findNameDoubt(comparison) {
+  const {missingTerms, wordSimilarities} = comparison;
   if (missingTerms.length > 0) {
     return missingTerms.some(isWord) ? 'wording' : 'size';
   }
@@ -63,7 +76,7 @@ function findNameDoubt({missingTerms, wordSimilarities}) {
   const isUnsupported =
     wordSimilarities.includes(SIMILARITY.loose) &&
     !wordSimilarities.some(isExact);
-  return isUnsupported ? 'wording' : null;
+  return isUnsupported || isDerivedProduct(comparison) ? 'wording' : null;
 }
 
 function createCandidate(item, queryTerms, reading, context) {
@@ -99,6 +112,7 @@ function compareCandidates(a, b) {
     a.missingWordCount - b.missingWordCount ||
     a.missingTermCount - b.missingTermCount ||
     b.similarity - a.similarity ||
+    Boolean(a.nameDoubt) - Boolean(b.nameDoubt) ||
     Math.sign(a.extraWordCount) - Math.sign(b.extraWordCount) ||
     a.purchaseRank - b.purchaseRank ||
     (a.quantityDoubt === 'unit') - (b.quantityDoubt === 'unit') ||

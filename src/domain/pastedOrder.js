@@ -1,9 +1,12 @@
-import {listReadings} from './pastedOrderQuantity';
+import {createWholeReading, listReadings} from './pastedOrderQuantity';
 import {
   removeCourtesies,
   splitWords,
   startsWithGreeting,
 } from './pastedOrderWords';
+
+// A longer text is a paragraph: it is shown, but neither read nor matched.
+export const MAX_REQUEST_LENGTH = 200;
 
 const INVISIBLE_MARKS = /[\u200b-\u200f\u202a-\u202e\u2060\ufeff]/g;
 // "[10/01/2027, 09:12] Maria: " and "1/10/27, 9:12 AM - Maria: "
@@ -14,7 +17,8 @@ const BULLET = /^[-*\u2022\u00b7>]+\s*/;
 const LIST_NUMBER =
   /^(?:\(?\d{1,3}(?:\.?\)|\.(?!\d))|#\d{1,2}\s|(?:\d\ufe0f?\u20e3)+)\s*/;
 const DASHED_NUMBER = /^(\d{1,3})\s*[-\u2013]\s*/;
-const REQUEST_SEPARATOR = /(\s*;\s*|,\s+|\s+(?:and|e|\+|\/)\s+)/i;
+const REQUEST_SEPARATOR =
+  /(\s*;\s*|,\s+|(?<=[a-z]),|(?<=[a-z]{4})\.\s+|\s+(?:and|e|\+|\/)\s+)/i;
 
 /** "2 - honey" is a quantity, unless the dashed numbers count up from 1. */
 function removeDashedNumbering(lines) {
@@ -36,6 +40,7 @@ function splitLines(message) {
     .split(/[\r\n\u2028]+/)
     .map(line =>
       line
+        .replace(/\s+/g, ' ')
         .trim()
         .replace(CHAT_PREFIX, '')
         .replace(BULLET, '')
@@ -45,6 +50,10 @@ function splitLines(message) {
 }
 
 function readRequest(text) {
+  if (text.length > MAX_REQUEST_LENGTH) {
+    const readings = [createWholeReading(text)];
+    return {text, readings, isHeading: false, isConversation: false};
+  }
   const words = splitWords(text);
   const readings = listReadings(removeCourtesies(words));
   const [{position, query}] = readings;
@@ -55,21 +64,27 @@ function readRequest(text) {
   return {text, readings, isHeading, isConversation};
 }
 
-function hasQuantity(text) {
-  return readRequest(text).readings[0].position !== 'none';
+/**
+ * Names contain separators too ("3 eggs, tray of 30"), so two requests both
+ * need a query and a quantity, written on the same side.
+ */
+function areSeparateRequests(...texts) {
+  const [first, second] = texts.map(text => readRequest(text).readings[0]);
+  return (
+    first.position !== 'none' &&
+    second.position !== 'none' &&
+    first.isQuantityFirst === second.isQuantityFirst
+  );
 }
 
-/**
- * Splits "10 honey, 5 butter and 2 kg cheese". Names contain separators too
- * ("Tomatoes 400 g, 24 cans"), so both sides need a quantity and a query.
- */
+/** Splits "10 honey, 5 butter and 2 kg cheese". */
 function splitRequests(line) {
   const [firstPart, ...parts] = line.split(REQUEST_SEPARATOR);
   const requests = [firstPart];
   for (let index = 0; index < parts.length; index += 2) {
     const [separator, part] = parts.slice(index, index + 2);
     const previous = requests.pop();
-    if (hasQuantity(part) && hasQuantity(previous)) {
+    if (areSeparateRequests(previous, part)) {
       requests.push(previous, part);
     } else {
       requests.push(previous + separator + part);

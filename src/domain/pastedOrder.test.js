@@ -11,6 +11,9 @@ describe('parsePastedOrder', () => {
     ['10 × honey', '10', 'honey'],
     ['honey 10', '10', 'honey'],
     ['honey: 10', '10', 'honey'],
+    ['honey-10', '10', 'honey'],
+    ['10honey', '10', 'honey'],
+    ['PA-220;12', '12', 'PA-220'],
     ['honey=10', '10', 'honey'],
     ['honey (10)', '10', 'honey'],
     ['honey qty 10', '10', 'honey'],
@@ -42,6 +45,8 @@ describe('parsePastedOrder', () => {
     ['10x500g honey', '10', '500g honey'],
     ['5kg arroz - 10', '10', '5kg arroz'],
     ['3 chocolate 70%, 12 bars', '3', 'chocolate 70%, 12 bars'],
+    ['3 eggs, tray of 30', '3', 'eggs, tray of 30'],
+    ['honey $20', null, 'honey $20'],
     ['beer 12x350ml', null, 'beer 12x350ml'],
     ['DA-104', null, 'DA-104'],
   ])('keeps the size or code of %j in the query', (text, quantity, query) => {

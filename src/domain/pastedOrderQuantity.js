@@ -141,8 +141,21 @@ function createReading(words, amount) {
     quantity: calculateQuantity(amount),
     unit: amount.unit ?? null,
     query: joinWords(removeAmount(words, amount)),
+    isQuantityFirst: amount.start === 0,
     isExplicit: EXPLICIT_POSITIONS.includes(position),
     isDoubtful: isDoubtful(words, amount, position),
+  };
+}
+
+export function createWholeReading(query) {
+  return {
+    position: 'none',
+    quantity: null,
+    unit: null,
+    query,
+    isQuantityFirst: false,
+    isExplicit: false,
+    isDoubtful: false,
   };
 }
 
@@ -160,14 +173,7 @@ function compareReadings(a, b) {
  * one reading (position `none`) always takes all the words as the query.
  */
 export function listReadings(words) {
-  const wholeReading = {
-    position: 'none',
-    quantity: null,
-    unit: null,
-    query: joinWords(words),
-    isExplicit: false,
-    isDoubtful: false,
-  };
+  const wholeReading = createWholeReading(joinWords(words));
   const readings = words
     .map((_, index) => readAmount(words, index))
     .filter(Boolean)

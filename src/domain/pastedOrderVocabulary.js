@@ -88,6 +88,13 @@ export const STOP_WORDS = new Set(
     das, em, com, para, pra, cod, codigo, code, ref, sku`),
 );
 
+/** "Apple" does not ask for apple juice, nor "morango" for bolo de morango. */
+export const DERIVED_PRODUCTS = splitList(`juice, sauce, paste, puree, powder,
+  oil, jam, syrup, soup, tea, cake, pie, pudding, fondue, cookie, biscuit,
+  croissant, candy, sorbet, yogurt, flavour, flavor, suco, molho, extrato, polpa,
+  po, oleo, geleia, xarope, sopa, cha, bolo, torta, pudim, biscoito, bala, doce,
+  creme, sorvete, iogurte, farinha, sabor`);
+
 export const GREETINGS = splitList(`hi, hello, hey, hiya, good morning, morning,
   good afternoon, good evening, how are you, thanks, thank you, many thanks,
   thx, cheers, regards, kind regards, best regards, that's all, bye,

@@ -1,7 +1,8 @@
 import {COURTESIES, GREETINGS, REQUEST_OPENERS} from './pastedOrderVocabulary';
 import {normalizeSearchText} from './search';
 
-const EDGE_SYMBOLS = /^[^a-z\d]+|[^a-z\d%]+$/g;
+// Currency and percent signs stay, so that a price is not read as a quantity.
+const EDGE_SYMBOLS = /^[^a-z\d$]+|[^a-z\d%]+$/g;
 const MAX_PHRASE_WORD_COUNT = 3;
 const GREETING_PHRASES = new Set(GREETINGS);
 const CLOSING_PHRASES = new Set(COURTESIES);
@@ -11,13 +12,14 @@ function separateAttachedQuantities(text) {
   return text
     .replace(/\u00d7/g, ' x ')
     .replace(/\u00bd/g, '1/2')
-    .replace(/[\u2013\u2014=]|-+>|\.{2,}/g, ' - ')
+    .replace(/[\u2013\u2014=;]|-+>|\.{2,}/g, ' - ')
     .replace(/(\D:|[^\d\s],|[a-z]\)|[!?])(?=\S)/gi, '$1 ')
     .replace(/\(/g, ' (')
     .replace(/(^|\s)x(?=\d)/gi, '$1x ')
     .replace(/(^|\s)(\d+)x(?=\s|$)/gi, '$1$2 x')
     .replace(/^(\d+)x(?=[a-z]{3}|[\d.,]+\s?[a-z])/i, '$1 x ')
-    .replace(/^(\d+)-(?=[a-z]{3})/i, '$1 - ');
+    .replace(/^(\d+)-?(?=[a-z]{4})/i, '$1 ')
+    .replace(/([a-z]{4})-(?=\d+$)/, '$1 - ');
 }
 
 /**

@@ -42,5 +42,5 @@ export const itemRowStyles = StyleSheet.create({
     gap: spacing.sm,
     paddingVertical: spacing.md,
   },
-  summary: {flexGrow: 1, flexShrink: 1, flexBasis: 180},
+  summary: {flexGrow: 1, flexShrink: 1, flexBasis: 164},
 });

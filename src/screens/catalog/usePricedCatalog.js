@@ -3,17 +3,28 @@ import {selectOption} from '../../domain/orderDraft';
 import {useLoad} from '../../hooks/useLoad';
 import {useStores} from '../../hooks/useStores';
 
+function findMostUsedTableId(orders) {
+  const countOrders = tableId =>
+    orders.filter(order => order.priceTableId === tableId).length;
+  const tableIds = [...new Set(orders.map(order => order.priceTableId))];
+  return tableIds.sort((a, b) => countOrders(b) - countOrders(a))[0];
+}
+
 /**
  * Loads the items and the prices of the active order's table or, without an
- * active order, of `preferredPriceTableId`. The caller must be an observer.
+ * active order, of `preferredPriceTableId`, which defaults to the table of most
+ * recent orders. The caller must be an observer.
  */
 export function usePricedCatalog(preferredPriceTableId) {
-  const {catalog, drafts, purchaseHistory} = useStores();
+  const {catalog, orders, drafts, purchaseHistory} = useStores();
   const editor = drafts.activeEditor;
   const customerId = editor?.customerId;
   const priceTable = editor
     ? catalog.priceTables.find(({id}) => id === editor.priceTableId)
-    : selectOption(catalog.usablePriceTables, preferredPriceTableId);
+    : selectOption(
+        catalog.usablePriceTables,
+        preferredPriceTableId ?? findMostUsedTableId(orders.recentSummaries),
+      );
   const priceTableId = priceTable?.id;
 
   const load = useCallback(

@@ -1,8 +1,8 @@
 import {observer} from 'mobx-react-lite';
 import {StyleSheet, View} from 'react-native';
-import {Badge, Icon, SpringPressable} from '../../components';
+import {Icon, SpringPressable, Text} from '../../components';
 import {useFormatters} from '../../hooks/useFormatters';
-import {spacing} from '../../theme';
+import {radius, sizes, spacing, useThemedStyles} from '../../theme';
 import {ItemSummary} from '../catalog/ItemSummary';
 
 /** An item that the seller can pick, with the `quantity` that it would get. */
@@ -12,6 +12,7 @@ export const ItemOption = observer(function ItemOption({
   quantity,
   onPress,
 }) {
+  const styles = useThemedStyles(createStyles);
   const {formatQuantity} = useFormatters();
   const isPriced = Boolean(editor.getPrice(editor.priceTableId, item.id));
 
@@ -28,20 +29,36 @@ export const ItemOption = observer(function ItemOption({
           priceTableId={editor.priceTableId}
         />
       </View>
-      {isPriced && quantity && (
-        <Badge tone="primary" label={`× ${formatQuantity(quantity)}`} />
+      {isPriced && (
+        <View style={styles.quantity}>
+          <Icon name="add" color="primaryText" />
+          {quantity && (
+            <Text variant="bodyStrong" color="primaryText">
+              {formatQuantity(quantity)}
+            </Text>
+          )}
+        </View>
       )}
-      {isPriced && <Icon name="addCircle" size={24} color="primaryText" />}
     </SpringPressable>
   );
 });
 
-const styles = StyleSheet.create({
-  option: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingVertical: 6,
-  },
-  summary: {flex: 1},
-});
+const createStyles = ({colors}) =>
+  StyleSheet.create({
+    option: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.sm,
+      paddingVertical: 6,
+    },
+    summary: {flex: 1},
+    quantity: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: 2,
+      minHeight: sizes.touchTarget,
+      paddingHorizontal: spacing.md,
+      borderRadius: radius.control,
+      backgroundColor: colors.primaryTint,
+    },
+  });

@@ -102,5 +102,5 @@ const createStyles = ({colors}) =>
     },
     introductionText: {flex: 1},
     box: {backgroundColor: colors.card},
-    input: {height: 220, lineHeight: 22},
+    input: {height: 196, lineHeight: 22},
   });

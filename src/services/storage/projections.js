@@ -31,6 +31,7 @@ export function summarizeOrder(order) {
     customerId: order.customerId,
     customerName: order.customerName,
     erpNumber: order.erpNumber,
+    priceTableId: order.priceTableId,
     paymentTermId: order.paymentTermId,
     total: order.total,
     lineCount: order.lines.length,
