@@ -155,7 +155,7 @@ def test_price_feed_has_minimums_and_omits_unlisted_items(connector):
     ]
 
 
-def test_payment_term_has_instalment_count(connector):
+def test_payment_term_has_installment_count(connector):
     [term] = parse_pages(
         connector.read_feed(Feed.PAYMENT_TERMS), PaymentTermRecord, label="30/60 days"
     )
@@ -320,7 +320,7 @@ def test_cancelled_order_is_reported(erp, connector, order_id):
     assert read_status(connector, order_id) == "cancelled"
 
 
-def test_invoice_opens_one_account_per_instalment(erp, connector, customer, order_id):
+def test_invoice_opens_one_account_per_installment(erp, connector, customer, order_id):
     erp.invoice_order(order_id)
 
     assert read_open_amounts(connector, customer) == [58200, 58200]

@@ -225,14 +225,18 @@ def test_erp_customers_are_taken_with_duplicate_tax_ids(company, imported_erp):
     assert len(list_rows(Customer, tax_id="00123456000149")) == 2
 
 
-def test_customer_keeps_its_id_when_its_erp_code_changes(company, imported_erp, phone, run_tasks):
+def test_customer_keeps_its_id_when_its_code_passes_to_another(
+    company, imported_erp, phone, run_tasks
+):
     customer_id = phone.register_customer()
     run_tasks()
     imported_erp.update_customer("C-2", {"code": "C-200"})
+    imported_erp.feeds["customers"].append({"code": "C-2", "version": "1", "legalName": "Other"})
 
     run_import(company.id)
 
     assert pull_fields(phone, customer_id, "erpCode") == ("C-200",)
+    assert list_live_codes(Customer) == ["C-1", "C-2", "C-200"]
 
 
 def test_records_that_share_a_uuid_stay_separate_customers(company, imported_erp):

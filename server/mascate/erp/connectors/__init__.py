@@ -2,6 +2,8 @@
 
 from collections.abc import Callable, Iterator
 from contextlib import closing, contextmanager
+from functools import cache
+from ssl import SSLContext
 
 import httpx
 
@@ -15,10 +17,18 @@ CONNECTORS: dict[ConnectorName, Callable[[ConnectionSettings, httpx.Client], Erp
 }
 
 
+@cache
+def get_ssl_context() -> SSLContext:
+    # Loading the certificate authorities is slow, and every submission opens a client.
+    return httpx.create_ssl_context()
+
+
 @contextmanager
 def open_connector(settings: ConnectionSettings, timeout_seconds: float) -> Iterator[ErpConnector]:
     with (
-        httpx.Client(base_url=str(settings.url), timeout=timeout_seconds) as client,
+        httpx.Client(
+            base_url=str(settings.url), timeout=timeout_seconds, verify=get_ssl_context()
+        ) as client,
         closing(CONNECTORS[settings.connector](settings, client)) as connector,
     ):
         yield connector

@@ -3,10 +3,10 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from typing import Any
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from pydantic_core import to_jsonable_python
-from sqlalchemy import ARRAY, Uuid, any_, literal, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from mascate.customers.models import Customer
@@ -21,6 +21,7 @@ from mascate.erp.customer_values import (
     set_values,
 )
 from mascate.erp.feeds.codes import CodeIndex
+from mascate.erp.feeds.customer_matching import match_customers
 from mascate.erp.feeds.snapshot import read_snapshot
 from mascate.erp.locks import LockScope, try_transaction_lock
 from mascate.erp.records import CustomerRecord
@@ -48,56 +49,45 @@ def import_customers(company_id: UUID, connector: ErpConnector) -> FeedReport:
     snapshot = read_snapshot(
         connector.read_feed(Feed.CUSTOMERS), ("code",), CustomerRecord.model_validate
     )
-    changes, unmatched = _match_records(company_id, list(snapshot.rows.values()), stored_customers)
+    stored_codes = {each["id"]: each["erp_code"] for each in stored_customers.values()}
+    records_by_id = match_customers(company_id, list(snapshot.rows.values()), stored_codes)
+    changes = _find_changes(company_id, records_by_id, stored_customers)
     report = snapshot.build_report(Feed.CUSTOMERS)
     report.changed_count = _store_changes(company_id, changes)
     if snapshot.can_infer_deletions():
+        missing_customers = [
+            customer
+            for customer_id, customer in stored_customers.items()
+            if customer["erp_code"] and customer_id not in records_by_id
+        ]
         deletions = [
             CustomerChange(customer["id"], {"is_deleted": True}, customer["erp_revision"])
-            for customer in unmatched
+            for customer in missing_customers
             if not customer["is_deleted"] and (customer["erp_code"],) not in snapshot.skipped_keys
         ]
         report.deleted_count = _store_changes(company_id, deletions)
     return report
 
 
-def _read_stored_customers(company_id: UUID) -> list[StoredCustomer]:
+def _read_stored_customers(company_id: UUID) -> dict[UUID, StoredCustomer]:
     with open_session() as session:
         rows = session.execute(select(Customer.__table__).where(Customer.company_id == company_id))
-        return [dict(row) for row in rows.mappings()]
+        return {row["id"]: dict(row) for row in rows.mappings()}
 
 
-def _match_records(
-    company_id: UUID, records: Sequence[CustomerRecord], stored_customers: list[StoredCustomer]
-) -> tuple[list[CustomerChange], list[StoredCustomer]]:
-    """Return the changes, and the ERP's former customers that no record matched."""
+def _find_changes(
+    company_id: UUID,
+    records_by_id: dict[UUID, CustomerRecord],
+    stored_customers: dict[UUID, StoredCustomer],
+) -> list[CustomerChange]:
     codes = CodeIndex(company_id)
-    unmatched = {customer["id"]: customer for customer in stored_customers}
-    ids_by_code = {customer["erp_code"]: customer["id"] for customer in stored_customers}
-    usable_ids = _find_usable_ids(company_id, records)
     changes = []
-    # A record that keeps its code goes first, so a copy of it in the ERP cannot take its UUID.
-    for record in sorted(records, key=lambda each: each.code not in ids_by_code):
-        customer_id = ids_by_code.get(record.code)
-        if customer_id is None:
-            customer_id = record.id if record.id in usable_ids else uuid4()
-        usable_ids.discard(customer_id)
-        stored = unmatched.pop(customer_id, {})
+    for customer_id, record in records_by_id.items():
+        stored = stored_customers.get(customer_id, {})
         values = build_erp_values(record, codes)
         if not stored or find_differences(values, stored):
             changes.append(CustomerChange(customer_id, values, stored.get("erp_revision")))
-    return changes, [customer for customer in unmatched.values() if customer["erp_code"]]
-
-
-def _find_usable_ids(company_id: UUID, records: Sequence[CustomerRecord]) -> set[UUID]:
-    """Return the records' UUIDs, except those that belong to another company's customers."""
-    record_ids = {record.id for record in records if record.id}
-    query = select(Customer.id).where(
-        Customer.id == any_(literal(list(record_ids), ARRAY(Uuid))),
-        Customer.company_id != company_id,
-    )
-    with open_session() as session:
-        return record_ids - set(session.scalars(query))
+    return changes
 
 
 def _store_changes(company_id: UUID, changes: Sequence[CustomerChange]) -> int:

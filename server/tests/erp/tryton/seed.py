@@ -62,8 +62,8 @@ def seed_accounting():
             customer_taxes=taxes,
         )
     term = Model.get("account.invoice.payment_term")(name="30/60 days")
-    first_instalment = term.lines.new(type="percent", ratio=Decimal("0.5"))
-    first_instalment.relativedeltas.new(days=30)
+    first_installment = term.lines.new(type="percent", ratio=Decimal("0.5"))
+    first_installment.relativedeltas.new(days=30)
     term.lines.new(type="remainder").relativedeltas.new(days=60)
     term.save()
 

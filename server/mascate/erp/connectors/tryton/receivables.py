@@ -1,4 +1,4 @@
-"""Open accounts: the unpaid instalments of posted customer invoices."""
+"""Open accounts: the unpaid installments of posted customer invoices."""
 
 from collections.abc import Iterator
 
@@ -30,14 +30,14 @@ def read_open_accounts(rpc: TrytonRpc) -> Iterator[FeedPage]:
 
 
 def _build_accounts(invoice: Row) -> Iterator[Row]:
-    """A partial payment is not tied to an instalment, so it settles the earliest ones."""
-    instalments = sorted(
+    """A partial payment is not tied to an installment, so it settles the earliest ones."""
+    installments = sorted(
         (line["maturity_date"] or invoice["invoice_date"], line["id"], line["debit"])
         for line in invoice["lines_to_pay."]
         if not line["reconciliation"]
     )
     unpaid_amount = invoice["amount_to_pay"]
-    for due_date, line_id, debit in reversed(instalments):
+    for due_date, line_id, debit in reversed(installments):
         amount = min(debit, unpaid_amount)
         unpaid_amount -= amount
         if amount > 0:
