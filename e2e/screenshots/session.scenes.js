@@ -59,6 +59,19 @@ scene(
   },
 );
 
+scene('session: expired', async ({app, page, company, stack, capture, t}) => {
+  await app.signIn(company.users.ana);
+  await stack.query(
+    'DELETE FROM auth_sessions USING users WHERE users.id = user_id AND email = $1',
+    [company.users.ana.email],
+  );
+  await app.restart();
+  await expect(
+    page.getByRole('heading', {name: t('auth:expired.title')}),
+  ).toBeVisible();
+  await capture('session-expired');
+});
+
 scene('home and menu', async ({app, page, company, capture, t}) => {
   await app.signIn(company.users.ana);
   await capture('home');

@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
   action: {
     justifyContent: 'center',
     minWidth: sizes.touchTarget,
-    maxWidth: '50%',
+    maxWidth: '60%',
     minHeight: sizes.touchTarget,
   },
   actionLabel: {textDecorationLine: 'underline'},

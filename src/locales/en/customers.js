@@ -66,7 +66,6 @@ export const customers = {
     noPriceTables: 'You have no price table yet. The office will set one.',
     save: 'Save customer',
     resend: 'Save and resend',
-    saved: 'Customer saved',
   },
   fields: {
     legalName: 'Legal name',

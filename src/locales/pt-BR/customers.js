@@ -67,7 +67,6 @@ export const customers = {
       'Você ainda não tem tabela de preço. O escritório vai definir uma.',
     save: 'Salvar cliente',
     resend: 'Salvar e reenviar',
-    saved: 'Cliente salvo',
   },
   fields: {
     legalName: 'Razão social',

@@ -1,6 +1,7 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {getUserId} from '../../../dev/api/loadCompany';
 import {getLogin} from '../../../dev/testing/createTestPhone';
+import {registerCustomerOffline} from '../../../dev/testing/pendingUploads';
 import {renderApp} from '../../../dev/testing/renderApp';
 
 const ana = getLogin('ana');
@@ -9,15 +10,6 @@ async function submitSignIn(user, {email, password}) {
   fireEvent.changeText(await screen.findByLabelText('E-mail'), email);
   fireEvent.changeText(screen.getByLabelText('Password'), password);
   await user.press(screen.getByRole('button', {name: 'Sign in'}));
-}
-
-async function registerCustomerOffline({stores, services}) {
-  services.connectivity.setOnline(false);
-  await stores.customers.createCustomer({
-    legalName: 'Mercearia Sol',
-    taxId: '48291736000192',
-    priceTableId: null,
-  });
 }
 
 describe('sign-in', () => {

@@ -4,14 +4,7 @@ import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {
-  BottomBar,
-  Button,
-  Header,
-  Notice,
-  Screen,
-  showToast,
-} from '../../components';
+import {BottomBar, Button, Header, Notice, Screen} from '../../components';
 import {isRegistrationRejected} from '../../domain/customer';
 import {
   createCustomerFormValues,
@@ -69,7 +62,6 @@ const CustomerForm = observer(function CustomerForm({
       leaveScreen(() =>
         navigation.replace(ROUTES.customerDetail, {customerId: newCustomer.id}),
       );
-      showToast({message: t('form.saved')});
     }
   }
 
@@ -79,7 +71,6 @@ const CustomerForm = observer(function CustomerForm({
         ...values,
         erpVersion: customer.erpVersion,
       });
-      showToast({message: t('form.saved')});
     }
     leaveScreen(() => navigation.goBack());
   }

@@ -1,11 +1,9 @@
 import {act, screen} from '@testing-library/react-native';
+import {
+  exhaustCustomerUpload,
+  registerCustomerOffline,
+} from '../../../dev/testing/pendingUploads';
 import {renderApp} from '../../../dev/testing/renderApp';
-
-const NEW_CUSTOMER = {
-  legalName: 'Mercearia Sol',
-  taxId: '48291736000192',
-  priceTableId: null,
-};
 
 it('shows today’s total and order count', async () => {
   await renderApp();
@@ -25,12 +23,7 @@ it('shows a day’s total when its bar is pressed', async () => {
 });
 
 it('counts pending uploads after an offline start', async () => {
-  await renderApp({
-    arrange: async ({stores, services}) => {
-      services.connectivity.setOnline(false);
-      await stores.customers.createCustomer(NEW_CUSTOMER);
-    },
-  });
+  await renderApp({arrange: registerCustomerOffline});
 
   expect(await screen.findByText(/^1 pending · /)).toBeVisible();
 });
@@ -62,16 +55,7 @@ it('opens a rejected order from Needs attention', async () => {
 });
 
 it('lists an upload whose retries ran out', async () => {
-  await renderApp({
-    arrange: async ({stores, network}) => {
-      network.selectFault = ({path}) =>
-        path === '/sync/push' ? 'serverError' : undefined;
-      await stores.customers.createCustomer(NEW_CUSTOMER);
-      for (let attempt = 0; attempt < 4; attempt++) {
-        await stores.sync.syncNow();
-      }
-    },
-  });
+  await renderApp({arrange: exhaustCustomerUpload});
 
   expect(await screen.findByText('1 upload did not go out')).toBeVisible();
 });

@@ -1,28 +1,14 @@
 import {screen} from '@testing-library/react-native';
+import {
+  failCustomerUpload,
+  registerCustomerOffline,
+} from '../../../dev/testing/pendingUploads';
 import {renderApp} from '../../../dev/testing/renderApp';
-
-const NEW_CUSTOMER = {
-  legalName: 'Mercearia Sol',
-  taxId: '48291736000192',
-  priceTableId: null,
-};
 
 async function openMenu(options) {
   const app = await renderApp(options);
   await app.user.press(await screen.findByRole('tab', {name: 'Menu'}));
   return app;
-}
-
-async function registerCustomerOffline({stores, services}) {
-  services.connectivity.setOnline(false);
-  await stores.customers.createCustomer(NEW_CUSTOMER);
-}
-
-async function failCustomerUpload({stores, network}) {
-  network.selectFault = ({path}) =>
-    path === '/sync/push' ? 'lostRequest' : undefined;
-  await stores.customers.createCustomer(NEW_CUSTOMER);
-  await stores.sync.syncNow();
 }
 
 it('hides the admin group from a seller', async () => {
