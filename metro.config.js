@@ -2,7 +2,13 @@ const path = require('node:path');
 const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
 
 // Metro would otherwise watch the server's virtual environment and all build output.
-const IGNORED_DIRECTORIES = ['server', 'build', 'benchmarks'];
+// Its watcher crashes on the short-lived directories in Vite's cache.
+const IGNORED_DIRECTORIES = [
+  'server',
+  'build',
+  'benchmarks',
+  'node_modules/.vite',
+];
 
 function createDirectoryPattern(name) {
   const prefix = path.join(__dirname, name, path.sep);

@@ -13,6 +13,7 @@ import {dropDatabase, getDatabaseUrl} from './stack/postgres';
 import {startLivePreview} from './stack/preview';
 import {getRedisUrl} from './stack/redis';
 import {runWithStack, waitForInterruption} from './stack/runWithStack';
+import {HOST} from './stack/ServiceProcess';
 import {SetupError} from './stack/SetupError';
 import {formatUrl, Stack} from './stack/Stack';
 
@@ -118,6 +119,7 @@ async function startDevelopment(stack) {
       require.resolve('react-native/cli.js'),
       'start',
       '--no-interactive',
+      `--host=${HOST}`,
       `--port=${ports.metro}`,
     ],
     port: ports.metro,

@@ -4,6 +4,7 @@ import {connect} from 'node:net';
 import execa from 'execa';
 import waitUntil from 'p-wait-for';
 import {ROOT_DIRECTORY} from './paths';
+import {SetupError} from './SetupError';
 
 export const HOST = '127.0.0.1';
 const START_TIMEOUT_MS = 180000;
@@ -68,9 +69,9 @@ export class ServiceProcess {
   }
 
   handleExit({exitCode, signal, code}) {
-    const logHint = this.logFile ? `; see ${this.logFile}` : '';
-    this.exitError = new Error(
-      `${this.name} exited (${exitCode ?? signal ?? code})${logHint}`,
+    const logHint = this.logFile ?? 'its output above';
+    this.exitError = new SetupError(
+      `${this.name} stopped unexpectedly (${exitCode ?? signal ?? code}). See ${logHint}.`,
     );
     if (!this.isStopping) {
       this.onCrash(this.exitError);

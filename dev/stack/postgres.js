@@ -1,12 +1,12 @@
 import {userInfo} from 'node:os';
 import {Client, escapeIdentifier} from 'pg';
-import {SetupError} from './SetupError';
+import {readUrlSetting, SetupError} from './SetupError';
 
 const DEFAULT_DATABASE_URL = `postgresql://${encodeURIComponent(userInfo().username)}@127.0.0.1:5432/mascate_dev`;
 
 /** DATABASE_URL or its default, optionally with another database name. */
 export function getDatabaseUrl(databaseName) {
-  const url = new URL(process.env.DATABASE_URL || DEFAULT_DATABASE_URL);
+  const url = new URL(readUrlSetting('DATABASE_URL', DEFAULT_DATABASE_URL));
   url.pathname = databaseName ?? url.pathname;
   return url.href;
 }

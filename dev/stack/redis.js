@@ -1,8 +1,8 @@
 import {Redis} from 'ioredis';
-import {SetupError} from './SetupError';
+import {readUrlSetting, SetupError} from './SetupError';
 
 export function getRedisUrl() {
-  return process.env.REDIS_URL || 'redis://127.0.0.1:6379';
+  return readUrlSetting('REDIS_URL', 'redis://127.0.0.1:6379');
 }
 
 async function runWithRedis(redisUrl, action) {

@@ -10,7 +10,7 @@ const VITE_OVERRIDES = {
   // Saving a file must not reload the page under a running test.
   server: {hmr: false},
   // `npm run dev` may be running too, and would overwrite a shared cache.
-  cacheDir: path.join(ROOT_DIRECTORY, 'node_modules/.vite-e2e'),
+  cacheDir: path.join(ROOT_DIRECTORY, 'node_modules/.vite/e2e'),
 };
 
 async function serveStack(stack) {
