@@ -64,6 +64,13 @@ def format_decimal(value: Decimal) -> str:
     return format(value.normalize(), "f")
 
 
+def reject_encoded_word(address: str) -> str:
+    # The email package decodes an RFC 2047 word in an address, line breaks included.
+    if "=?" in address:
+        raise ValueError('must not contain "=?"')
+    return address
+
+
 def convert_to_utc(value: datetime) -> datetime:
     return value.astimezone(UTC)
 
@@ -73,7 +80,7 @@ SingleLineText = Annotated[
     str, BeforeValidator(collapse_whitespace), BeforeValidator(remove_unstorable_characters)
 ]
 Name = Annotated[SingleLineText, Field(min_length=1, max_length=120)]
-Email = Annotated[EmailStr, AfterValidator(str.lower)]
+Email = Annotated[EmailStr, AfterValidator(reject_encoded_word), AfterValidator(str.lower)]
 HexColor = Annotated[str, StringConstraints(pattern=r"^#[0-9A-Fa-f]{6}$", to_upper=True)]
 
 Cents = Annotated[int, Field(ge=0, le=MAX_SAFE_INTEGER)]

@@ -170,6 +170,12 @@ def test_recipient_must_be_one_address(seller_client, order, to):
     assert send_mirror(seller_client, order, to=to).status_code == 422
 
 
+def test_recipient_cannot_be_an_encoded_word(seller_client, order):
+    response = send_mirror(seller_client, order, to="=?utf-8?q?a=0D=0ABcc=3A_b?=@example.com")
+
+    assert response.status_code == 422
+
+
 def test_concurrent_requests_with_one_key_send_one_email(seller_client, order, mailbox):
     key = uuid4()
 
