@@ -29,7 +29,7 @@ scene('admin: branding', async ({app, page, company, capture, t}) => {
   await app.signIn(company.users.rui);
   await openMenuItem(app, 'branding');
   await page
-    .getByRole('radio', {name: t('admin:branding.colors.green')})
+    .getByRole('radio', {name: t('admin:branding.colors.green'), exact: true})
     .click();
   await page
     .getByRole('radio', {name: t('admin:branding.colors.yellow')})

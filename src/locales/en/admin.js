@@ -14,7 +14,7 @@ export const admin = {
     limits_one: '{{count}} table · up to {{maxDiscount}} off',
     limits_other: '{{count}} tables · up to {{maxDiscount}} off',
     neverSynced: 'Not synced yet',
-    invitedAt: 'Invited: {{time}}',
+    invitedAt: 'Sent: {{time}}',
     status: {
       active: 'Active',
       invited: 'Invited',
@@ -113,6 +113,7 @@ export const admin = {
     status: 'Status',
     anyStatus: 'Any status',
     sold: 'Sold',
+    bestDay: 'Best day',
     perDay: 'Per day',
     perSeller: 'Per seller',
     share: 'Share of the team’s total',

@@ -14,7 +14,7 @@ export const admin = {
     limits_one: '{{count}} tabela · até {{maxDiscount}}',
     limits_other: '{{count}} tabelas · até {{maxDiscount}}',
     neverSynced: 'Ainda não sincronizou',
-    invitedAt: 'Convite: {{time}}',
+    invitedAt: 'Enviado: {{time}}',
     status: {
       active: 'Ativo',
       invited: 'Convidado',
@@ -86,7 +86,7 @@ export const admin = {
     },
   },
   logo: {
-    title: 'Logotipo',
+    title: 'Logo',
     formats: 'PNG ou JPEG',
     add: 'Adicionar',
     addLabel: 'Adicionar logotipo',
@@ -112,8 +112,9 @@ export const admin = {
     },
     allSellers: 'Toda a equipe',
     status: 'Situação',
-    anyStatus: 'Situação',
+    anyStatus: 'Qualquer situação',
     sold: 'Vendido',
+    bestDay: 'Melhor dia',
     perDay: 'Por dia',
     perSeller: 'Por vendedor',
     share: 'Participação no total da equipe',

@@ -18,7 +18,7 @@
                 <tr>
                   {% if logo_url %}
                   <td width="1" style="padding-right:12px">
-                    <img src="{{ logo_url }}" alt="" height="44" style="display:block;height:44px;max-width:120px;object-fit:contain;border-radius:12px;background:#FFFFFF">
+                    <img src="{{ logo_url }}" alt="" height="40" style="display:block;height:40px;max-width:120px;object-fit:contain;border:2px solid #FFFFFF;border-radius:12px;background:#FFFFFF">
                   </td>
                   {% endif %}
                   <td style="font-size:18px;font-weight:700">{{ brand.name }}</td>

@@ -1,6 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {Avatar, Badge, ListRow} from '../../../components';
+import {StyleSheet, View} from 'react-native';
+import {Avatar, Badge, ListRow, Text} from '../../../components';
 import {useFormatters} from '../../../hooks/useFormatters';
+import {spacing} from '../../../theme';
 
 const STATUS_TONES = {
   active: 'success',
@@ -30,14 +32,30 @@ export function SellerRow({seller, detail, onPress}) {
       accessible
       leading={<Avatar name={seller.name} />}
       title={seller.name}
-      subtitle={`${detail}\n${describeActivity()}`}
-      trailing={
+      subtitle={detail}
+      hasChevron={Boolean(onPress)}
+      onPress={onPress}
+    >
+      <View style={styles.status}>
         <Badge
           tone={STATUS_TONES[status]}
           label={t(`sellers.status.${status}`)}
         />
-      }
-      onPress={onPress}
-    />
+        <Text variant="footnote" color="textSecondary">
+          {describeActivity()}
+        </Text>
+      </View>
+    </ListRow>
   );
 }
+
+const styles = StyleSheet.create({
+  status: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+    marginTop: spacing.xs,
+  },
+});

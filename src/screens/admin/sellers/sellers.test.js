@@ -48,7 +48,7 @@ it('lists each seller’s status and last sync', async () => {
 
   expect(
     await screen.findByRole('button', {name: /Bia Lima/}),
-  ).toHaveTextContent(/Last sync: 10 Mar 2020, 9:30Active/);
+  ).toHaveTextContent(/ActiveLast sync: 10 Mar 2020, 9:30/);
 });
 
 it('searches a long list regardless of accents', async () => {

@@ -1,7 +1,7 @@
 import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import {PickerField} from '../../../components';
+import {StyleSheet} from 'react-native';
+import {ChipRow, PickerField} from '../../../components';
 import {ORDER_STATUSES} from '../../../domain/orderStatus';
 import {SALES_PERIODS} from '../../../domain/salesPeriod';
 import {useStores} from '../../../hooks/useStores';
@@ -25,7 +25,7 @@ export const TeamSalesFilters = observer(function TeamSalesFilters({
   const sellersById = new Map(candidates.map(({id, name}) => [id, {id, name}]));
 
   return (
-    <View style={styles.filters}>
+    <ChipRow style={styles.filters}>
       <PickerField
         variant="chip"
         label={t('teamSales.period')}
@@ -66,16 +66,10 @@ export const TeamSalesFilters = observer(function TeamSalesFilters({
           onChange({...filters, status: status === ALL ? null : status})
         }
       />
-    </View>
+    </ChipRow>
   );
 });
 
 const styles = StyleSheet.create({
-  filters: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.md,
-  },
+  filters: {marginBottom: spacing.md},
 });

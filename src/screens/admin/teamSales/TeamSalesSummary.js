@@ -66,8 +66,8 @@ export function TeamSalesSummary({summary, filters, onSelectSeller}) {
           />
           <StatCard
             isHighlighted
-            label={t('menu:sellers')}
-            value={sellers.length}
+            label={t('teamSales.bestDay')}
+            value={formatMoney(Math.max(...days.map(day => day.total)))}
           />
         </View>
       </View>
