@@ -6,6 +6,7 @@ export const sizes = {
   touchTarget: 44,
   input: 48,
   button: 52,
+  header: 56,
   maxContentWidth: 720,
   maxFormWidth: 440,
 };

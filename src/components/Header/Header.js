@@ -29,7 +29,7 @@ export function Header({title, action, onBack}) {
           align="center"
           numberOfLines={2}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
-          style={styles.title}
+          style={action ? styles.titleBesideAction : styles.title}
         >
           {title}
         </Text>
@@ -56,11 +56,12 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    minHeight: 56,
+    minHeight: sizes.header,
     paddingHorizontal: spacing.xs,
   },
   side: {flex: 1, minWidth: sizes.touchTarget},
-  title: {maxWidth: '46%'},
+  title: {maxWidth: '70%'},
+  titleBesideAction: {maxWidth: '46%'},
   action: {
     alignSelf: 'flex-end',
     justifyContent: 'center',

@@ -59,7 +59,7 @@ const TOAST_CONFIG = {
   message: ({isVisible, props}) => (isVisible ? <Toast {...props} /> : null),
 };
 
-/** Toasts appear at the top, clear of the keyboard and of the bottom bars. */
+/** Toasts appear under the header, clear of its buttons, the keyboard and the bottom bars. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
 
@@ -67,7 +67,7 @@ export function ToastHost() {
     <ToastMessage
       config={TOAST_CONFIG}
       type="message"
-      topOffset={insets.top + spacing.sm}
+      topOffset={insets.top + sizes.header}
     />
   );
 }
@@ -86,7 +86,7 @@ const createStyles = ({colors}) =>
       backgroundColor: colors.inverse,
       boxShadow: shadows.raised,
     },
-    // The header under a toast without an action stays usable.
+    // The content under a toast without an action stays usable.
     passive: {pointerEvents: 'none'},
     message: {flex: 1, paddingVertical: spacing.sm},
     action: {
