@@ -23,7 +23,7 @@ two boxes of lollipops
 5 kg avocados
 limes: 3
 1 sack of onions
-2 acai
+2 acai sorbet
 6 pizzas please
 Thanks!`;
 

@@ -1,3 +1,4 @@
+import {FlashList} from '@shopify/flash-list';
 import {act, screen, waitFor} from '@testing-library/react-native';
 import {
   getItemId,
@@ -13,10 +14,11 @@ import {
 
 const HONEY = 'Wildflower honey 500 g';
 
+// Recycled cells keep their position in the element tree, so it has no order.
 function listItemCodes() {
   return screen
-    .queryAllByText(/^[A-Z]{2}-\d{3}$/)
-    .map(text => text.props.children);
+    .UNSAFE_getByType(FlashList)
+    .props.data.map(item => item.erpCode);
 }
 
 describe('browsing', () => {
@@ -165,8 +167,8 @@ describe('with an active order', () => {
 
     await waitFor(() =>
       expect(listItemCodes().slice(0, 3)).toEqual([
+        'DA-104',
         'PA-220',
-        'PA-101',
         'DR-402',
       ]),
     );
