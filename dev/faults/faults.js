@@ -32,6 +32,11 @@ async function killWorkers({workers, erpAccount}) {
   await killAndRestart(workers);
 }
 
+async function killRedis({redis, erpAccount}) {
+  await waitForOpenOrderRequest(erpAccount);
+  await killAndRestart([redis]);
+}
+
 async function cutConnections({databaseUrl}) {
   for (let count = 0; count < CONNECTION_CUT_COUNT; count++) {
     await terminateConnections(databaseUrl);
@@ -50,10 +55,7 @@ async function timeOutAfterCommit({erpAccount}) {
 export const FAULTS = [
   {name: 'API killed', inject: ({api}) => killAndRestart([api])},
   {name: 'workers killed during an ERP request', inject: killWorkers},
-  {
-    name: 'Redis killed, with all its data',
-    inject: ({redis}) => killAndRestart([redis]),
-  },
+  {name: 'Redis killed, with all its data', inject: killRedis},
   {name: 'database connections cut', inject: cutConnections},
   {name: 'ERP timed out after committing', inject: timeOutAfterCommit},
 ];

@@ -74,6 +74,7 @@ export class Stack {
         ...BASE_ENVIRONMENT,
         PUBLIC_URL: formatUrl(ports.api),
         MEDIA_DIRECTORY: path.join(directory, 'media'),
+        TMPDIR: directory,
         SMTP_PORT: String(ports.smtp),
         ...environment,
       },

@@ -28,6 +28,9 @@ def build_configuration() -> dict[str, Any]:
             "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
             "socket_timeout": REDIS_TIMEOUT_SECONDS,
             "max_retries": 0,
+            # With emulation, a worker that holds prefetched tasks crashes when Redis goes away.
+            # Redelivery is not needed, because the sweeps find lost work in PostgreSQL.
+            "ack_emulation": False,
         },
         "broker_connection_max_retries": None,
         "imports": find_package_modules("tasks"),
