@@ -7,7 +7,7 @@ export const admin = {
     emptyTitle: 'Invite your first seller',
     emptyMessage:
       'They get a link by e-mail, choose a password and start selling.',
-    noResults: 'No seller found',
+    noResults: 'No sellers found',
     noResultsMessage: 'Try another name or e-mail.',
     lastSync: 'Last sync: {{time}}',
     limits_zero: 'No price table',
@@ -56,7 +56,7 @@ export const admin = {
     },
     revoke: {
       label: 'Revoke invitation',
-      title: 'Revoke the invitation of {{name}}?',
+      title: 'Revoke {{name}}’s invitation?',
       message: 'The link in the e-mail stops working.',
       confirm: 'Revoke',
       done: 'Invitation revoked',
@@ -183,7 +183,8 @@ export const admin = {
     erp_feed_empty: 'The ERP sent an empty list, so the previous one was kept.',
     erp_feed_truncated:
       'The ERP sent an incomplete list, so nothing was removed.',
-    erp_feed_endless: 'The ERP kept repeating pages, so nothing was removed.',
+    erp_feed_endless:
+      'The ERP kept sending the same data, so nothing was removed.',
     erp_internal_error: 'Mascate’s server ran into an error. Contact support.',
   },
 };

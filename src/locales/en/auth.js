@@ -22,8 +22,8 @@ export const auth = {
   firstSync: {
     title: 'Getting {{companyName}} ready',
     message: 'After this, everything works offline.',
-    failedTitle: 'The download stopped',
-    offline: 'The first download needs the internet.',
+    failedTitle: 'The sync stopped',
+    offline: 'The first sync needs the internet.',
     resumeHint: 'It continues from where it stopped.',
   },
   removed: {

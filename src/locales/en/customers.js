@@ -5,7 +5,7 @@ export const customers = {
     emptyTitle: 'Register your first customer',
     emptyMessage:
       'It works without signal, and you can take their order right away.',
-    noResultsTitle: 'No customer found',
+    noResultsTitle: 'No customers found',
     noResultsMessage: 'Check the spelling, or try another status.',
   },
   missing: {
@@ -17,7 +17,7 @@ export const customers = {
     title: 'Customer',
     startOrder: 'Start order',
     repeatLast: 'Repeat last',
-    correctAndResend: 'Correct and resend',
+    correctAndResend: 'Fix and resend',
   },
   openExisting: 'Open the existing customer',
   notice: {
@@ -43,7 +43,7 @@ export const customers = {
   },
   openAccounts: {
     title: 'Open accounts',
-    empty: 'Nothing to pay.',
+    empty: 'No open accounts.',
     due: 'Due {{date}}',
     overdue: 'Overdue',
   },

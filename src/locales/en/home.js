@@ -22,7 +22,7 @@ export const home = {
   attention: {
     title: 'Needs attention',
     orderRejected: 'Order rejected',
-    customerRejected: 'Customer rejected',
+    customerRejected: 'Registration rejected',
     editRejected: 'Changes not applied',
     uploadsFailed_one: '{{count}} upload did not go out',
     uploadsFailed_other: '{{count}} uploads did not go out',

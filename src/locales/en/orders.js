@@ -42,7 +42,7 @@ export const orders = {
     creditWarning:
       'This order goes {{amount}} over the credit limit. You can submit it; the ERP decides.',
     useCustomer: 'Use {{name}}',
-    correctCustomer: 'Correct it',
+    correctCustomer: 'Fix it',
     changeCustomer: 'Change customer',
     changedPrices_one: '{{count}} price has changed',
     changedPrices_other: '{{count}} prices have changed',

@@ -28,7 +28,8 @@ export const rules = {
     'Another version of this order was already submitted from another phone',
   order_not_editable: 'This order was already submitted or discarded',
   erp_rejected: 'The ERP did not accept it',
-  invalid_payload: 'The server could not read it',
+  invalid_payload:
+    'The data arrived with an error. Check it and send it again.',
   tax_id_invalid: 'The tax ID is not valid',
   tax_id_duplicate: 'This tax ID already belongs to {{customerName}}',
   customer_changed_in_erp:

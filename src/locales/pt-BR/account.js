@@ -37,7 +37,7 @@ export const account = {
     actions: {
       pasteLink: 'Colar outro link',
       requestLink: 'Receber outro link',
-      signIn: 'Ir para o login',
+      signIn: 'Ir para a tela de entrada',
     },
   },
   forgotPassword: {
@@ -94,11 +94,11 @@ export const account = {
     never: 'Nunca',
   },
   validation: {
-    email_required: 'Digite um e-mail.',
-    email_invalid: 'Um e-mail tem a forma nome@empresa.com.br.',
-    name_required: 'Digite um nome.',
+    email_required: 'Informe o e-mail.',
+    email_invalid: 'Informe um e-mail válido, como nome@empresa.com.br.',
+    name_required: 'Informe o nome.',
     name_too_long: 'Use até 120 caracteres.',
-    password_required: 'Digite sua senha atual.',
+    password_required: 'Informe sua senha atual.',
     password_incorrect: 'Essa não é a sua senha atual.',
     password_too_short: 'Use no mínimo 8 caracteres.',
     password_too_long: 'Use até 128 caracteres.',

@@ -1,6 +1,6 @@
 export const admin = {
   offline: 'Esta tela só atualiza e salva com conexão.',
-  refreshFailed: 'Isto pode estar desatualizado',
+  refreshFailed: 'Os dados podem estar desatualizados',
   sellers: {
     invite: 'Convidar vendedor',
     search: 'Buscar por nome ou e-mail',
@@ -9,7 +9,7 @@ export const admin = {
       'Ele recebe um link por e-mail, cria uma senha e já pode vender.',
     noResults: 'Nenhum vendedor encontrado',
     noResultsMessage: 'Tente outro nome ou e-mail.',
-    lastSync: 'Sincronizou: {{time}}',
+    lastSync: 'Sincronizado: {{time}}',
     limits_zero: 'Sem tabela de preço',
     limits_one: '{{count}} tabela · até {{maxDiscount}}',
     limits_other: '{{count}} tabelas · até {{maxDiscount}}',
@@ -86,7 +86,7 @@ export const admin = {
     },
   },
   logo: {
-    title: 'Logo',
+    title: 'Logotipo',
     formats: 'PNG ou JPEG',
     add: 'Adicionar',
     addLabel: 'Adicionar logotipo',
@@ -141,7 +141,7 @@ export const admin = {
     contactSupport: 'Falar com o suporte',
     waiting: 'Aguardando o ERP',
     waitingForCustomer: 'Aguarda o cadastro do cliente.',
-    sending: 'Em envio.',
+    sending: 'Enviando.',
     lastImport: 'Última importação',
     changedCount_one: '{{count, number}} atualizado',
     changedCount_other: '{{count, number}} atualizados',
@@ -187,7 +187,7 @@ export const admin = {
     erp_feed_truncated:
       'O ERP enviou uma lista incompleta, por isso nada foi removido.',
     erp_feed_endless:
-      'O ERP ficou repetindo páginas, por isso nada foi removido.',
+      'O ERP enviou dados repetidos, por isso nada foi removido.',
     erp_internal_error:
       'O servidor do Mascate encontrou um erro. Fale com o suporte.',
   },

@@ -5,7 +5,7 @@ export const auth = {
     email: 'E-mail',
     emailPlaceholder: 'voce@empresa.com.br',
     emailRequired: 'Informe seu e-mail.',
-    emailInvalid: 'Um e-mail é assim: voce@empresa.com.br.',
+    emailInvalid: 'Informe um e-mail válido, como voce@empresa.com.br.',
     password: 'Senha',
     passwordPlaceholder: 'Sua senha',
     passwordRequired: 'Informe sua senha.',
@@ -23,14 +23,14 @@ export const auth = {
   firstSync: {
     title: 'Preparando {{companyName}}',
     message: 'Depois disto, tudo funciona sem conexão.',
-    failedTitle: 'O download parou',
-    offline: 'O primeiro download precisa de internet.',
-    resumeHint: 'Ele continua de onde parou.',
+    failedTitle: 'A sincronização parou',
+    offline: 'A primeira sincronização precisa de internet.',
+    resumeHint: 'Ela continua de onde parou.',
   },
   removed: {
     title: 'Seu acesso foi removido',
     message:
-      'Você não vende mais por {{companyName}} aqui, e os dados da empresa serão apagados deste celular.',
+      'Você não faz mais parte da equipe {{companyName}}. Os dados da empresa serão apagados deste celular.',
     pendingWarning_one:
       '{{count}} envio pendente será perdido. Anote para passar ao seu gerente.',
     pendingWarning_other:
@@ -41,9 +41,9 @@ export const auth = {
     title: 'Sair da conta?',
     message: 'Você vai precisar de conexão para entrar de novo.',
     pendingWarning_one:
-      'Ainda há {{count}} envio pendente. Ele fica neste celular e só sai quando você entrar aqui de novo.',
+      'Ainda há {{count}} envio pendente. Ele fica neste celular e só será concluído quando você entrar aqui de novo.',
     pendingWarning_other:
-      'Ainda há {{count}} envios pendentes. Eles ficam neste celular e só saem quando você entrar aqui de novo.',
+      'Ainda há {{count}} envios pendentes. Eles ficam neste celular e só serão concluídos quando você entrar aqui de novo.',
     action: 'Sair',
   },
   linkNeedsSignOut: 'Saia da conta e abra o link de novo.',

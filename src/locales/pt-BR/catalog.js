@@ -11,9 +11,9 @@ export const catalog = {
   stockAsOf: 'Atualizado: {{time}}',
   notPriced: 'Fora desta tabela de preço',
   add: 'Adicionar',
-  addQuantity: 'Incluir {{quantity}}',
+  addQuantity: 'Adicionar {{quantity}}',
   addItem: 'Adicionar {{name}}',
-  addLastQuantity: 'Incluir {{quantity}} de {{name}}',
+  addLastQuantity: 'Adicionar {{quantity}} de {{name}}',
   addToCart: 'Adicionar ao carrinho',
   addToOrder: 'Adicionar ao pedido',
   changeQuantity: 'Alterar quantidade',
@@ -36,7 +36,7 @@ export const catalog = {
   },
   noResults: {
     title: 'Nenhum item encontrado',
-    message: 'Confira a grafia ou use menos palavras e filtros.',
+    message: 'Confira o que digitou ou use menos palavras e filtros.',
   },
   withdrawn: {
     title: 'Fora do catálogo',

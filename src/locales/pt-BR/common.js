@@ -55,8 +55,8 @@ export const common = {
   },
   offline: {
     banner_zero: 'Sem conexão. Você pode continuar trabalhando.',
-    banner_one: 'Sem conexão. {{count}} envio sai ao reconectar.',
-    banner_other: 'Sem conexão. {{count}} envios saem ao reconectar.',
+    banner_one: 'Sem conexão. {{count}} envio pendente.',
+    banner_other: 'Sem conexão. {{count}} envios pendentes.',
     syncLater: 'Você está sem conexão. O Mascate sincroniza ao reconectar.',
   },
   unsavedChanges: {

@@ -16,7 +16,7 @@ export const errors = {
   payload_too_large: 'Isto é grande demais para enviar.',
   quantity: {
     invalid: 'Use números, como 12 ou 1,5',
-    ambiguous: 'Ambíguo. Escreva 1500 ou 1,5',
+    ambiguous: 'Escreva 1500 ou 1,5',
     too_many_decimals: 'Até 3 casas decimais',
     too_large: 'Até {{max, number}}',
   },

@@ -59,17 +59,17 @@ export const mirror = {
     replyHint: 'As respostas chegam no seu e-mail.',
     missingAddressHint:
       'Este cliente não tem e-mail no cadastro. Digite quem deve receber.',
-    required: 'Digite o e-mail do destinatário',
-    invalid: 'Digite um só endereço, como nome@empresa.com.br',
+    required: 'Informe o e-mail do destinatário',
+    invalid: 'Informe um só endereço, como nome@empresa.com.br',
     offline: 'Você está sem conexão. O e-mail será enviado ao reconectar.',
     send: 'Enviar e-mail',
-    queued: 'E-mail na fila de envio',
+    queued: 'E-mail salvo para envio',
     sendAgain: 'Enviar de novo',
     states: {
       offline: 'Será enviado ao reconectar',
       sending: 'Enviando…',
       stalled: 'Ainda não enviado: o servidor não respondeu',
-      sent: 'Enviado em {{time}}',
+      sent: 'Enviado: {{time}}',
     },
     failures: {
       recipient_refused:

@@ -4,7 +4,7 @@ export const orders = {
   notes: 'Observações',
   status: {
     draft: 'Rascunho',
-    submitted: 'Enviado',
+    submitted: 'Emitido',
     received: 'Recebido',
     invoiced: 'Faturado',
     cancelled: 'Cancelado',
@@ -12,8 +12,8 @@ export const orders = {
   },
   totals: {
     subtotal: 'Subtotal',
-    policyDiscount: 'Desconto da política',
-    policyDiscountWithPct: 'Desconto da política ({{pct}})',
+    policyDiscount: 'Desconto comercial',
+    policyDiscountWithPct: 'Desconto comercial ({{pct}})',
     total: 'Total',
   },
   missing: {
@@ -23,9 +23,9 @@ export const orders = {
   bar: {open: 'Abrir pedido de {{customerName}}, {{itemCount}}, {{total}}'},
   list: {
     search: 'Buscar por cliente ou número',
-    uploaded: 'Transmitido',
-    waitingToUpload: 'Aguardando transmissão',
-    emptyTitle: 'Comece um pedido por um cliente',
+    uploaded: 'Enviado',
+    waitingToUpload: 'Aguardando envio',
+    emptyTitle: 'Escolha um cliente e tire um pedido',
     emptyMessage: 'Seus pedidos aparecem aqui, com ou sem sinal.',
     noResultsTitle: 'Nenhum pedido encontrado',
     noResultsMessage: 'Tente outro cliente, número ou situação.',
@@ -40,7 +40,7 @@ export const orders = {
     otherPriceTable:
       'A tabela deste cliente, {{name}}, não está disponível para você hoje.',
     creditWarning:
-      'Este pedido passa {{amount}} do limite de crédito. Você pode enviar; o ERP decide.',
+      'Este pedido passa {{amount}} do limite de crédito. Você pode emitir, mas a aprovação é do ERP.',
     useCustomer: 'Usar {{name}}',
     correctCustomer: 'Corrigir',
     changeCustomer: 'Trocar cliente',
@@ -57,7 +57,7 @@ export const orders = {
     sendQuote: 'Enviar orçamento',
     saveDraft: 'Salvar rascunho',
     draftSaved: 'Rascunho salvo',
-    submit: 'Enviar',
+    submit: 'Emitir',
     discardTitle: 'Descartar este pedido?',
     discardMessage: 'O rascunho de {{customerName}} será apagado.',
     keepOrder: 'Manter pedido',
@@ -69,7 +69,7 @@ export const orders = {
     listPrice: 'Tabela {{price}}',
     lastPaid: 'última compra {{price}}',
     discountOff: '{{pct}} de desconto',
-    priceChanged: 'O preço mudou, era {{price}}',
+    priceChanged: 'O preço mudou. Era {{price}}',
     mayExceedStock: 'Pode faltar estoque (saldo {{quantity}})',
     quantity: 'Quantidade ({{unit}})',
     unitPrice: 'Preço unitário',
@@ -82,7 +82,7 @@ export const orders = {
     unitPriceErrors: {
       empty: 'Informe o preço unitário',
       invalid: 'Escreva o preço em números, como 12,50',
-      ambiguous: 'Isso pode ser dois preços. Escreva 1500 ou 1,50',
+      ambiguous: 'Preço duvidoso. Escreva 1500 ou 1,50',
       too_many_decimals: 'O preço tem até 2 casas decimais',
       too_large: 'Este preço é alto demais',
     },
@@ -96,9 +96,9 @@ export const orders = {
     numberedTitle: 'Pedido {{number}}',
     seller: 'Vendido por {{name}}',
     pendingStep: 'ainda não',
-    savedOffline: 'Salvo neste celular. Segue quando a conexão voltar.',
-    uploading: 'Salvo neste celular, aguardando transmissão.',
-    waitingForErp: 'Transmitido. O número aparece aqui quando o ERP confirmar.',
+    savedOffline: 'Salvo neste celular. Será enviado ao reconectar.',
+    uploading: 'Salvo neste celular, aguardando envio.',
+    waitingForErp: 'Enviado. O número aparece aqui quando o ERP confirmar.',
     rejected: 'Pedido recusado',
     erpTotalDiffers:
       'O ERP registrou o total de {{erpTotal}} em vez de {{total}}.',

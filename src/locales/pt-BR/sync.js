@@ -33,7 +33,7 @@ export const sync = {
     deletedDraft: 'Rascunho descartado',
   },
   uploadState: {
-    waiting: 'Sai na próxima sincronização.',
+    waiting: 'Será enviado na próxima sincronização.',
     waitingForConnection: 'Será enviado ao reconectar.',
     waitingForDependency: 'Aguarda um envio anterior desta lista.',
     retrying: 'Próxima tentativa: {{time}}.',

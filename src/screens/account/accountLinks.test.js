@@ -95,7 +95,7 @@ it('keeps the typed password when the request fails', async () => {
 it.each([
   ['invitation_expired', 'This invitation has expired'],
   ['invitation_used', 'This invitation was already used'],
-  ['invitation_revoked', 'This invitation was withdrawn'],
+  ['invitation_revoked', 'This invitation was revoked'],
   ['invitation_invalid', 'This invitation link is not valid'],
 ])('explains %s', async (code, expectedTitle) => {
   await openLink('invite', {'POST /auth/invite/check': refuseWith(400, code)});

@@ -70,7 +70,7 @@ describe('first sync', () => {
     network.selectFault = ({path}) =>
       path === '/sync/pull' ? 'serverError' : undefined;
     await submitSignIn(user, ana);
-    await screen.findByText('The download stopped');
+    await screen.findByText('The sync stopped');
     const retryButton = screen.getByRole('button', {name: 'Try again'});
     network.selectFault = () => undefined;
 

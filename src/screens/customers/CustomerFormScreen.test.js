@@ -111,9 +111,7 @@ it('resends a rejected registration', async () => {
   api.erp.rejectReason = 'State registration not found';
   await fillRequiredFields(user);
   await user.press(screen.getByRole('button', {name: 'Save customer'}));
-  await user.press(
-    await screen.findByRole('button', {name: 'Correct and resend'}),
-  );
+  await user.press(await screen.findByRole('button', {name: 'Fix and resend'}));
   api.erp.rejectReason = null;
 
   await user.press(

@@ -103,7 +103,7 @@ describe('e-mail', () => {
     await sendEmail(app);
 
     expect(
-      await screen.findByText('Type the recipient’s e-mail'),
+      await screen.findByText('Enter the recipient’s e-mail'),
     ).toBeOnTheScreen();
   });
 

@@ -108,7 +108,7 @@ it('names the limit of the discount', async () => {
 
   await sendInvitation(user, '101');
 
-  expect(await screen.findByText('The most is 100%.')).toBeVisible();
+  expect(await screen.findByText('The maximum is 100%.')).toBeVisible();
 });
 
 it('keeps the form when the invitation is refused', async () => {
