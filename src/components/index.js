@@ -15,6 +15,7 @@ export {DetailRow} from './DetailRow/DetailRow';
 export {Divider} from './Divider/Divider';
 export {EmptyState} from './EmptyState/EmptyState';
 export {ErrorState} from './ErrorState/ErrorState';
+export {ErrorText} from './ErrorText/ErrorText';
 export {ExpandableList} from './ExpandableList/ExpandableList';
 export {FormTextField} from './FormTextField/FormTextField';
 export {Header} from './Header/Header';

@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {radius, sizes, spacing, useThemedStyles} from '../../theme';
+import {ErrorText} from '../ErrorText/ErrorText';
 import {Text} from '../Text/Text';
 
 /** The label and the message around an input. An error replaces the hint. */
@@ -14,11 +15,7 @@ export function Field({label, error, hint, style, children}) {
         </Text>
       ) : null}
       {children}
-      {error ? (
-        <Text role="alert" aria-live="polite" variant="caption" color="error">
-          {error}
-        </Text>
-      ) : null}
+      {error ? <ErrorText message={error} /> : null}
       {hint && !error ? (
         <Text variant="caption" color="textSecondary">
           {hint}

@@ -1,5 +1,5 @@
-import {useEffect} from 'react';
-import {AccessibilityInfo, Platform, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {radius, sizes, spacing, useTheme} from '../../theme';
 import {Icon} from '../Icon/Icon';
 import {SpringPressable} from '../SpringPressable/SpringPressable';
@@ -9,13 +9,7 @@ import {Text} from '../Text/Text';
 export function Notice({tone = 'error', icon, title, message, action, style}) {
   const {text, tint} = useTheme().tones[tone];
   const isError = tone === 'error';
-
-  useEffect(() => {
-    // VoiceOver has no live regions.
-    if (isError && Platform.OS === 'ios') {
-      AccessibilityInfo.announceForAccessibility(message);
-    }
-  }, [isError, message]);
+  useAnnouncement(isError ? message : null);
 
   return (
     <View style={[styles.notice, {backgroundColor: tint}, style]}>

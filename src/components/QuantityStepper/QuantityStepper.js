@@ -6,8 +6,8 @@ import {MAX_QUANTITY} from '../../domain/limits';
 import {parseQuantityInput} from '../../domain/numberInput';
 import {useFormatters} from '../../hooks/useFormatters';
 import {fonts, radius, sizes, typography, useThemedStyles} from '../../theme';
+import {ErrorText} from '../ErrorText/ErrorText';
 import {IconButton} from '../IconButton/IconButton';
-import {Text} from '../Text/Text';
 
 const CHARACTER_WIDTH = 10;
 
@@ -100,16 +100,12 @@ export function QuantityStepper({
         />
       </View>
       {hasError && (
-        <Text
-          role="alert"
-          aria-live="polite"
+        <ErrorText
+          message={t(`errors:quantity.${edit.error}`, {max: MAX_QUANTITY})}
           variant="footnote"
-          color="error"
           align="right"
           style={styles.error}
-        >
-          {t(`errors:quantity.${edit.error}`, {max: MAX_QUANTITY})}
-        </Text>
+        />
       )}
     </View>
   );

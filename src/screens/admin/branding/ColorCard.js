@@ -1,7 +1,13 @@
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Card, SpringPressable, Text, TextField} from '../../../components';
+import {
+  Card,
+  ErrorText,
+  SpringPressable,
+  Text,
+  TextField,
+} from '../../../components';
 import {parseHexColor} from '../../../domain/brandColors';
 import {radius, sizes, spacing, useThemedStyles} from '../../../theme';
 
@@ -50,11 +56,7 @@ export function ColorCard({control, name, swatches}) {
           containerStyle={styles.input}
         />
       </View>
-      {fieldState.invalid && (
-        <Text role="alert" aria-live="polite" variant="caption" color="error">
-          {t('branding.colorInvalid')}
-        </Text>
-      )}
+      {fieldState.invalid && <ErrorText message={t('branding.colorInvalid')} />}
       <View
         role="radiogroup"
         aria-label={t('branding.swatches', {label})}

@@ -7,6 +7,7 @@ import {
   BottomBar,
   Button,
   ButtonRow,
+  ErrorText,
   ProgressBar,
   showToast,
   Text,
@@ -96,14 +97,11 @@ export const SubmitBar = observer(function SubmitBar({editor}) {
       {hasLines && !isShortScreen && <TotalsBreakdown order={order} />}
       <TotalRow label={t('totals.total')} total={order.total} />
       {violation && (
-        <Text
-          role="alert"
-          aria-live="polite"
+        <ErrorText
+          message={getRuleMessage(violation)}
           variant="captionStrong"
           color={hasLines ? 'error' : 'textSecondary'}
-        >
-          {getRuleMessage(violation)}
-        </Text>
+        />
       )}
       <ButtonRow>
         <Button
