@@ -287,6 +287,7 @@ def upgrade() -> None:
         sa.Column("state", sa.Text(), nullable=True),
         sa.Column("postal_code", sa.Text(), nullable=True),
         sa.Column("price_table_id", sa.Uuid(), nullable=True),
+        sa.Column("unknown_price_table_code", sa.Text(), nullable=True),
         sa.Column("policy_id", sa.Uuid(), nullable=True),
         sa.Column("credit_limit", sa.BigInteger(), nullable=True),
         sa.Column(
