@@ -63,12 +63,4 @@ export class ErpControl {
   listOrders() {
     return this.client.get('/orders');
   }
-
-  listCustomers() {
-    return this.client.get('/customers');
-  }
-
-  listRequests() {
-    return this.client.get('/requests');
-  }
 }
