@@ -54,6 +54,8 @@ class Customer(Rejectable, SyncedRecord):
     state: Mapped[str | None]
     postal_code: Mapped[str | None]
     price_table_id: Mapped[UUID | None] = mapped_column(ForeignKey(PriceTable.id))
+    # The ERP's price table when it is not an imported one. An edit must send it back unchanged.
+    unknown_price_table_code: Mapped[str | None]
     policy_id: Mapped[UUID | None] = mapped_column(ForeignKey(CommercialPolicy.id))
     credit_limit: Mapped[CentsColumn | None]
     status: Mapped[CustomerStatus] = mapped_column(default=CustomerStatus.PENDING)
@@ -66,6 +68,13 @@ class Customer(Rejectable, SyncedRecord):
     @property
     def name(self) -> str:
         return self.trade_name or self.legal_name
+
+    @property
+    def pending_edits(self) -> list["CustomerEdit"]:
+        return [edit for edit in self.edits if edit.reject_code is None]
+
+    def find_edit(self, author_id: UUID | None) -> "CustomerEdit | None":
+        return next((edit for edit in self.edits if edit.author_id == author_id), None)
 
 
 class CustomerEdit(Rejectable, Base):

@@ -12,13 +12,9 @@ from mascate.models import JsonObject
 from mascate.users.models import User
 
 
-def merge_pending_changes(edits: list[CustomerEdit]) -> JsonObject:
-    pending_edits = [edit for edit in edits if edit.reject_code is None]
-    return {field: value for edit in pending_edits for field, value in edit.changes.items()}
-
-
-def find_own_edit(customer: Customer, user: User) -> CustomerEdit | None:
-    return next((edit for edit in customer.edits if edit.author_id == user.id), None)
+def merge_pending_changes(customer: Customer) -> JsonObject:
+    edits = customer.pending_edits
+    return {field: value for edit in edits for field, value in edit.changes.items()}
 
 
 def is_visible_to(customer: Customer, user: User) -> bool:
@@ -40,8 +36,8 @@ def describe_rejected_edit(edit: CustomerEdit) -> JsonObject:
 def build_customer_record(customer: Customer, user: User) -> CustomerRecord | None:
     if not is_visible_to(customer, user):
         return None
-    overrides = merge_pending_changes(customer.edits)
-    own_edit = find_own_edit(customer, user)
+    overrides = merge_pending_changes(customer)
+    own_edit = customer.find_edit(user.id)
     if own_edit and own_edit.reject_code and not customer.reject_code:
         overrides |= describe_rejected_edit(own_edit)
 

@@ -10,6 +10,13 @@ from mascate.models import JsonObject
 from mascate.users.access import list_allowed_price_table_ids
 from mascate.users.models import User
 
+CHANGED_IN_ERP = Violation("customer_changed_in_erp")
+
+
+def build_duplicate_violation(duplicate: Customer) -> Violation:
+    params = {"customerId": str(duplicate.id), "customerName": duplicate.name}
+    return Violation("tax_id_duplicate", params)
+
 
 def find_tax_id_violation(
     session: Session, customer: Customer, tax_id: str | None
@@ -30,11 +37,7 @@ def find_tax_id_violation(
         )
         .limit(1)
     )
-    if duplicate is None:
-        return None
-    return Violation(
-        "tax_id_duplicate", {"customerId": str(duplicate.id), "customerName": duplicate.name}
-    )
+    return build_duplicate_violation(duplicate) if duplicate else None
 
 
 def find_price_table_violation(

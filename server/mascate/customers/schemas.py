@@ -3,9 +3,11 @@ from typing import Annotated, Any, Literal
 from uuid import UUID
 
 from pydantic import AfterValidator, Field, StringConstraints, field_validator
+from pydantic.alias_generators import to_camel
 
 from mascate.customers.models import CustomerStatus
 from mascate.customers.tax_id import normalize_tax_id
+from mascate.models import JsonObject
 from mascate.schemas import Email, Name, Schema, SingleLineText, Text
 
 
@@ -27,6 +29,23 @@ class CustomerValues(Schema):
 
 class CustomerPayload(CustomerValues):
     erp_version: int | None = None
+    # The fields that the user changed, in camel case. An edit ignores the others, because the
+    # phone's copy of them may be outdated. Without this list, every field counts.
+    edited_fields: list[str] | None = None
+
+    def get_values(self) -> JsonObject:
+        return self.model_dump(
+            mode="json",
+            by_alias=False,
+            exclude_unset=True,
+            include=set(CustomerValues.model_fields),
+        )
+
+    def get_edited_values(self) -> JsonObject:
+        values = self.get_values()
+        if self.edited_fields is None:
+            return values
+        return {name: values[name] for name in values if to_camel(name) in self.edited_fields}
 
 
 class CustomerChanges(Schema):

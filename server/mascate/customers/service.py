@@ -3,8 +3,12 @@ from uuid import UUID
 from sqlalchemy.orm import Session
 
 from mascate.customers.models import Customer, CustomerEdit, Rejectable
-from mascate.customers.records import find_own_edit, is_visible_to, merge_pending_changes
-from mascate.customers.rules import find_customer_violation, find_price_table_violation
+from mascate.customers.records import is_visible_to, merge_pending_changes
+from mascate.customers.rules import (
+    CHANGED_IN_ERP,
+    find_customer_violation,
+    find_price_table_violation,
+)
 from mascate.customers.schemas import CustomerChanges, CustomerPayload, CustomerValues
 from mascate.errors import INVALID_PAYLOAD, Violation
 from mascate.models import JsonObject, get_current_time
@@ -44,19 +48,20 @@ def store_edit(
     customer: Customer, user: User, changes: JsonObject, violation: Violation | None
 ) -> None:
     """Replace the edit of `user`, keeping the changes of it that are still pending."""
-    edit = find_own_edit(customer, user)
+    edit = customer.find_edit(user.id)
     if edit is None:
         edit = CustomerEdit(author_id=user.id, changes={})
         customer.edits.append(edit)
-    pending_changes = merge_pending_changes(customer.edits)
-    earlier_changes = {field: pending_changes[field] for field in merge_pending_changes([edit])}
+    pending_changes = merge_pending_changes(customer)
+    earlier_fields = [] if edit.reject_code else list(edit.changes)
+    earlier_changes = {field: pending_changes[field] for field in earlier_fields}
     edit.changes = earlier_changes | changes
     edit.created_at = get_current_time()
     set_rejection(edit, violation)
 
 
 def discard_rejected_edit(customer: Customer, user: User) -> None:
-    edit = find_own_edit(customer, user)
+    edit = customer.find_edit(user.id)
     if edit and edit.reject_code:
         customer.edits.remove(edit)
 
@@ -77,14 +82,15 @@ def register_customer(
 
 
 def edit_customer(
-    session: Session, user: User, customer: Customer, values: JsonObject, base_version: int
+    session: Session, user: User, customer: Customer, payload: CustomerPayload
 ) -> Violation | None:
-    current_values = get_stored_values(customer) | merge_pending_changes(customer.edits)
-    changes = find_differences(values, current_values)
-    if changes and base_version != customer.erp_version:
-        violation: Violation | None = Violation("customer_changed_in_erp")
+    current_values = get_stored_values(customer) | merge_pending_changes(customer)
+    # Unchanged values are not validated, and cleaning can make a changed value equal again.
+    raw_changes = find_differences(payload.get_edited_values(), current_values)
+    changes = find_differences(clean_changes(raw_changes), current_values)
+    if changes and (payload.erp_version or 0) != customer.erp_version:
+        violation: Violation | None = CHANGED_IN_ERP
     else:
-        changes = find_differences(clean_changes(changes), current_values)
         violation = find_customer_violation(session, user, customer, changes)
 
     if violation or (changes and customer.erp_code):
@@ -99,9 +105,6 @@ def save_customer(
     session: Session, user: User, customer_id: UUID, payload: CustomerPayload
 ) -> Violation | None:
     """Apply a pushed customer and return the rule that rejects it, if any."""
-    values = payload.model_dump(
-        mode="json", by_alias=False, exclude_unset=True, exclude={"erp_version"}
-    )
     updated_at = advance_watermark(session, user.company_id, Entity.CUSTOMER)
     customer = session.get(Customer, customer_id) or Customer(
         id=customer_id, company_id=user.company_id, created_by=user.id
@@ -112,5 +115,5 @@ def save_customer(
     is_registration = customer not in session or customer.reject_code is not None
     customer.updated_at = updated_at
     if is_registration:
-        return register_customer(session, user, customer, values)
-    return edit_customer(session, user, customer, values, payload.erp_version or 0)
+        return register_customer(session, user, customer, payload.get_values())
+    return edit_customer(session, user, customer, payload)

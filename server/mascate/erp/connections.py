@@ -72,12 +72,16 @@ def is_connection_ready(session: Session, company_id: UUID) -> bool:
     return bool(session.scalar(select(query.exists())))
 
 
-def apply_retry_after(session: Session, company_id: UUID, error: ErpError) -> None:
-    if error.retry_after_seconds:
+def pause_connection(company_id: UUID, seconds: float) -> None:
+    """Keep background tasks from calling the ERP. An earlier, longer pause stays."""
+    if not seconds:
+        return
+    end_time = func.now() + timedelta(seconds=seconds)
+    with open_session() as session:
         session.execute(
             update(ErpConnection)
             .where(ErpConnection.company_id == company_id)
-            .values(paused_until=func.now() + timedelta(seconds=error.retry_after_seconds))
+            .values(paused_until=func.greatest(ErpConnection.paused_until, end_time))
         )
 
 

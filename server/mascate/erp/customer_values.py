@@ -12,15 +12,16 @@ from mascate.errors import Violation
 from mascate.models import JsonObject
 
 TEXT_COLUMNS = [name for name in CustomerDetails.model_fields if name != "price_table_code"]
-CHANGED_IN_ERP = Violation("customer_changed_in_erp")
 
 
 def build_erp_values(record: CustomerRecord, codes: CodeIndex) -> dict[str, Any]:
     """Return the customer's column values. An unknown price table or policy counts as none."""
+    price_table_id = codes.find_id(PriceTable, record.price_table_code)
     return {
         **record.model_dump(include=set(TEXT_COLUMNS), by_alias=False),
         "tax_id": normalize_tax_id(record.tax_id or "") or None,
-        "price_table_id": codes.find_id(PriceTable, record.price_table_code),
+        "price_table_id": price_table_id,
+        "unknown_price_table_code": None if price_table_id else record.price_table_code,
         "policy_id": codes.find_id(CommercialPolicy, record.policy_code),
         "credit_limit": record.credit_limit,
         "status": CustomerStatus.BLOCKED if record.is_blocked else CustomerStatus.ACTIVE,
@@ -28,10 +29,6 @@ def build_erp_values(record: CustomerRecord, codes: CodeIndex) -> dict[str, Any]
         "erp_revision": record.version,
         "is_deleted": False,
     }
-
-
-def get_pending_edits(customer: Customer) -> list[CustomerEdit]:
-    return [edit for edit in customer.edits if edit.reject_code is None]
 
 
 def set_values(customer: Customer, values: dict[str, Any]) -> None:

@@ -8,10 +8,10 @@ import structlog
 from mascate.companies.models import Company
 from mascate.database import open_session
 from mascate.erp.connections import (
-    apply_retry_after,
     get_connection,
     is_connection_ready,
     open_company_connector,
+    pause_connection,
 )
 from mascate.erp.connector import ErpConnector, Feed
 from mascate.erp.errors import ErpError, FailureCode
@@ -60,8 +60,7 @@ def _run_locked_import(company_id: UUID) -> ImportReport:
     except ErpError as error:
         failure_code = error.code
         logger.warning("erp_import_failed", company_id=str(company_id), error=str(error))
-        with open_session() as session:
-            apply_retry_after(session, company_id, error)
+        pause_connection(company_id, error.retry_after_seconds)
     except Exception:
         # Without a report, the request would stay and the sweep would repeat the fault forever.
         failure_code = FailureCode.INTERNAL

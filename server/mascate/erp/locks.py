@@ -12,10 +12,11 @@ from mascate.database import open_session
 
 
 class LockScope(StrEnum):
-    """The first three lock a company id, the last two a record id."""
+    """The first four lock a company id, the last two a record id."""
 
     IMPORT = "import"
     STOCK = "stock"
+    STOCK_QUEUE = "stock-queue"
     ORDER_STATUSES = "order-statuses"
     CUSTOMER = "customer"
     ORDER = "order"

@@ -14,7 +14,7 @@ class ErpConnection(Base):
     company_id: Mapped[CompanyId] = mapped_column(primary_key=True)
     # ConnectionSettings as a Fernet token.
     encrypted_settings: Mapped[str]
-    # Set from the ERP's Retry-After. Background tasks do not call the ERP before this time.
+    # Set by a Retry-After or a slow failure. Background tasks do not call the ERP before then.
     paused_until: Mapped[datetime | None]
     # Stays set until an import that started later has finished, so a lost task is repeated.
     import_requested_at: Mapped[datetime | None]

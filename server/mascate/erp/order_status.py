@@ -35,7 +35,7 @@ def import_order_statuses(company_id: UUID, connector: ErpConnector) -> None:
         order_ids = [
             each for each in open_ids[start : start + BATCH_SIZE] if each in unanswered_orders
         ]
-        for record in _read_statuses(connector, order_ids) if order_ids else []:
+        for record in read_statuses(connector, order_ids) if order_ids else []:
             order = unanswered_orders.pop(record.id, None)
             if order and _has_changed(order, record):
                 store_order_status(order, record)
@@ -65,7 +65,7 @@ def store_order_rejection(order: Order, violation: Violation, reason: str | None
         stored_order.reject_reason = reason
 
 
-def _read_statuses(connector: ErpConnector, order_ids: list[UUID]) -> list[OrderStatusRecord]:
+def read_statuses(connector: ErpConnector, order_ids: list[UUID]) -> list[OrderStatusRecord]:
     pages = connector.read_order_statuses(order_ids)
     snapshot = read_snapshot(pages, ("id",), OrderStatusRecord.model_validate)
     for row in snapshot.skipped_rows:

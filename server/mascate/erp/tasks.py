@@ -1,7 +1,7 @@
 """Celery tasks and their schedule. Any task may be lost or delivered twice."""
 
-from collections.abc import Iterator
-from contextlib import contextmanager
+from collections.abc import Callable
+from functools import partial
 from typing import Any
 from uuid import UUID
 
@@ -12,16 +12,17 @@ from sqlalchemy.orm import Session
 
 from mascate.database import open_session
 from mascate.erp.connections import (
-    apply_retry_after,
     build_unpaused_filter,
     is_connection_ready,
     open_company_connector,
+    pause_connection,
     record_import_request,
 )
+from mascate.erp.connector import ErpConnector
 from mascate.erp.errors import ErpError
-from mascate.erp.feeds.stock import import_all_stock, import_item_stock
+from mascate.erp.feeds.stock import import_all_stock, import_changed_stock
 from mascate.erp.importer import run_requested_import
-from mascate.erp.locks import LockScope, try_lock, wait_for_lock
+from mascate.erp.locks import LockScope, try_lock
 from mascate.erp.models import ErpConnection
 from mascate.erp.order_status import import_order_statuses
 from mascate.erp.submissions.customers import send_customer
@@ -64,41 +65,21 @@ def submit_order(company_id: str, order_id: str) -> None:
 
 @celery_app.task(expires=TASK_EXPIRY_SECONDS)
 def refresh_stock(company_id: str, *item_codes: str) -> None:
-    """Follow a webhook. A read that is already running may predate the change, so wait for it."""
-    company_uuid = UUID(company_id)
-    with open_session() as session:
-        if not is_connection_ready(session, company_uuid):
-            return
-    with (
-        wait_for_lock(LockScope.STOCK, company_uuid),
-        _handle_read_failure(company_uuid),
-        open_company_connector(company_uuid) as connector,
-    ):
-        if item_codes:
-            import_item_stock(company_uuid, connector, item_codes)
-        else:
-            import_all_stock(company_uuid, connector)
+    _read_from_erp(UUID(company_id), partial(import_changed_stock, item_codes=item_codes))
 
 
 @celery_app.task(expires=TASK_EXPIRY_SECONDS)
 def poll_stock(company_id: str) -> None:
-    company_uuid = UUID(company_id)
-    with try_lock(LockScope.STOCK, company_uuid) as is_locked, _handle_read_failure(company_uuid):
+    with try_lock(LockScope.STOCK, UUID(company_id)) as is_locked:
         if is_locked:
-            with open_company_connector(company_uuid) as connector:
-                import_all_stock(company_uuid, connector)
+            _read_from_erp(UUID(company_id), import_all_stock)
 
 
 @celery_app.task(expires=TASK_EXPIRY_SECONDS)
 def poll_order_statuses(company_id: str) -> None:
-    company_uuid = UUID(company_id)
-    with (
-        try_lock(LockScope.ORDER_STATUSES, company_uuid) as is_locked,
-        _handle_read_failure(company_uuid),
-    ):
+    with try_lock(LockScope.ORDER_STATUSES, UUID(company_id)) as is_locked:
         if is_locked:
-            with open_company_connector(company_uuid) as connector:
-                import_order_statuses(company_uuid, connector)
+            _read_from_erp(UUID(company_id), import_order_statuses)
 
 
 @celery_app.task
@@ -153,12 +134,14 @@ def _list_ready_connections(session: Session) -> list[ErpConnection]:
     return list(session.scalars(select(ErpConnection).where(build_unpaused_filter())))
 
 
-@contextmanager
-def _handle_read_failure(company_id: UUID) -> Iterator[None]:
-    """The next poll repeats the read, and the next import reports a lasting failure."""
+def _read_from_erp(company_id: UUID, read: Callable[[UUID, ErpConnector], object]) -> None:
+    """The next poll repeats a failed read, and the next import reports a lasting failure."""
+    with open_session() as session:
+        if not is_connection_ready(session, company_id):
+            return
     try:
-        yield
+        with open_company_connector(company_id) as connector:
+            read(company_id, connector)
     except ErpError as error:
         logger.warning("erp_read_failed", company_id=str(company_id), error=str(error))
-        with open_session() as session:
-            apply_retry_after(session, company_id, error)
+        pause_connection(company_id, error.retry_after_seconds)

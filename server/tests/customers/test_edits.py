@@ -88,3 +88,37 @@ def test_tax_id_of_pending_edit_is_taken(seller_client, customer):
     result = push_entry(seller_client, build_customer_entry(taxId="39053344705"))
 
     assert result["code"] == "tax_id_duplicate"
+
+
+def test_conflict_lists_only_the_edited_fields(seller_client, customer):
+    entry = build_customer_edit_entry(customer, city="Santos", phone=None, editedFields=["city"])
+    factories.update_record(customer, Entity.CUSTOMER, erp_version=1, phone="(11) 3333-0000")
+
+    result = push_entry(seller_client, entry)
+
+    assert result["record"]["rejectedChanges"] == {"city": "Santos"}
+
+
+def test_edit_does_not_undo_another_sellers_field(seller_client, other_seller_client, customer):
+    push_entry(other_seller_client, build_customer_edit_entry(customer, state="SP"))
+    entry = build_customer_edit_entry(customer, city="Santos", state=None, editedFields=["city"])
+
+    record = push_entry(seller_client, entry)["record"]
+
+    assert (record["city"], record["state"]) == ("Santos", "SP")
+
+
+def test_registration_edited_before_its_upload_keeps_every_field(seller_client):
+    entry = build_customer_entry(city="Santos", editedFields=["city"])
+
+    record = push_entry(seller_client, entry)["record"]
+
+    assert (record["legalName"], record["city"]) == ("Padaria Sol Ltda", "Santos")
+
+
+def test_conflicting_edit_is_held_to_the_field_limits(seller_client, customer):
+    entry = build_customer_edit_entry(customer, city="x" * 121, erpVersion=99)
+
+    result = push_entry(seller_client, entry)
+
+    assert (result["code"], result["record"]["rejectedChanges"]) == ("invalid_payload", None)

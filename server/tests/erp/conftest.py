@@ -94,3 +94,10 @@ def run_retries(run_tasks):
         run_tasks()
 
     return run
+
+
+@pytest.fixture
+def received_order_id(phone, run_tasks):
+    order_id = phone.submit_order()
+    run_tasks()
+    return order_id

@@ -1,9 +1,11 @@
 from uuid import uuid4
 
+import pytest
 from pydantic import SecretStr
 from typer.testing import CliRunner
 
 from mascate.cli import app
+from mascate.erp.connections import decrypt_settings
 from mascate.erp.models import ErpConnection
 from tests.erp.support.fake_erp import TOKEN
 from tests.erp.support.records import get_row
@@ -84,3 +86,28 @@ def test_import_without_connection_exits_with_an_error(company):
 
     assert result.exit_code == 1
     assert result.output.startswith("erp_not_connected")
+
+
+@pytest.mark.parametrize("token", ["first-line\nsecond-line", "Bearer secret", "señha"])
+def test_connect_refuses_a_token_that_a_header_cannot_hold(company, fake_erp, token):
+    result = run_command("connect", company.id, "--url", fake_erp.settings.url, ERP_TOKEN=token)
+
+    assert result.exit_code == 2
+    assert "printable ASCII without spaces" in result.output
+
+
+def test_connect_to_tryton_needs_a_username(company, fake_erp):
+    result = run_command(
+        "connect", company.id, "--connector=tryton", "--url", fake_erp.settings.url, ERP_TOKEN=TOKEN
+    )
+
+    assert result.exit_code == 2
+    assert "needs a username" in result.output
+
+
+def test_connect_trims_the_webhook_secret(company, fake_erp):
+    environment = {"ERP_TOKEN": TOKEN, "ERP_WEBHOOK_SECRET": "secret\r\n"}
+
+    run_command("connect", company.id, "--url", fake_erp.settings.url, **environment)
+
+    assert decrypt_settings(get_row(ErpConnection)).webhook_secret == "secret"

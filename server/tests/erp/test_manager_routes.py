@@ -1,6 +1,7 @@
 import pytest
 
 from mascate.erp import importer
+from mascate.erp.connectors.rest import RestConnector
 from mascate.erp.importer import run_import
 from tests import factories
 from tests.erp.support.dataset import build_price_record
@@ -108,3 +109,12 @@ def test_status_omits_another_companys_orders(imported_erp, phone, create_client
 )
 def test_seller_is_refused(seller_client, method, path):
     assert seller_client.request(method, path).status_code == 403
+
+
+def test_status_reports_a_crashed_submission(phone, manager_client, run_tasks, monkeypatch):
+    monkeypatch.setattr(RestConnector, "submit_order", lambda *_: 1 / 0)
+    phone.submit_order()
+
+    run_tasks()
+
+    assert get_status(manager_client)["waitingOrders"][0]["failureCode"] == "erp_internal_error"

@@ -1,5 +1,6 @@
 import hmac
 import time
+from concurrent.futures import FIRST_COMPLETED, ThreadPoolExecutor, wait
 from decimal import Decimal
 from uuid import uuid4
 
@@ -8,6 +9,7 @@ import pytest
 from mascate.catalog.models import Item, Stock
 from mascate.companies.models import Company
 from mascate.erp import tasks
+from mascate.erp.locks import LockScope, wait_for_lock
 from tests.erp.support.fake_erp import WEBHOOK_SECRET
 from tests.erp.support.records import connect_erp, get_row
 
@@ -94,3 +96,20 @@ def test_failed_poll_does_not_count_as_a_stock_check(imported_erp, run_tasks):
     run_tasks()
 
     assert get_row(Company).stock_checked_at == checked_at
+
+
+def test_only_one_webhook_waits_for_a_running_read(company, imported_erp):
+    imported_erp.feeds["stock"] = [
+        {"itemCode": "1001", "quantity": "7"},
+        {"itemCode": "1002", "quantity": "8"},
+    ]
+
+    with ThreadPoolExecutor(2) as executor, wait_for_lock(LockScope.STOCK, company.id):
+        futures = [
+            executor.submit(tasks.refresh_stock, str(company.id), code) for code in ("1001", "1002")
+        ]
+        finished_futures, _ = wait(futures, timeout=20, return_when=FIRST_COMPLETED)
+
+    assert len(finished_futures) == 1
+    assert imported_erp.requests[0].url.params.get_list("itemCode") == []
+    assert (get_quantity("1001"), get_quantity("1002")) == (7, 8)

@@ -1,5 +1,6 @@
 """The connector for docs/erp-rest-contract.md."""
 
+import re
 import time
 from collections.abc import Iterator, Sequence
 from http import HTTPStatus
@@ -52,6 +53,11 @@ class ErrorBody(ErpRecord):
 
 class RestConnector:
     def __init__(self, settings: ConnectionSettings, client: httpx.Client) -> None:
+        # httpx quotes an invalid header in its error, which would reach the logs and the manager.
+        if not re.fullmatch("[!-~]+", settings.token):
+            raise ErpError(
+                FailureCode.BAD_CREDENTIALS, "the token must be printable ASCII without spaces"
+            )
         self._client = client
         self._client.headers["Authorization"] = f"Bearer {settings.token}"
 

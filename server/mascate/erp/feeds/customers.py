@@ -10,14 +10,13 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from mascate.customers.models import Customer
+from mascate.customers.rules import CHANGED_IN_ERP
 from mascate.customers.service import find_differences, get_stored_values, set_rejection
 from mascate.database import open_session
 from mascate.erp.connector import ErpConnector, Feed
 from mascate.erp.customer_values import (
-    CHANGED_IN_ERP,
     build_erp_values,
     complete_registration,
-    get_pending_edits,
     set_values,
 )
 from mascate.erp.feeds.codes import CodeIndex
@@ -31,6 +30,8 @@ from mascate.sync.models import Entity
 from mascate.sync.watermark import advance_watermark
 
 BATCH_SIZE = 100
+# Phones do not get these, so a change to them alone conflicts with no edit.
+UNSERVED_COLUMNS = ("erp_revision", "unknown_price_table_code")
 
 # A customer's columns by name.
 StoredCustomer = dict[str, Any]
@@ -136,10 +137,10 @@ def _update_customer(session: Session, customer: Customer, values: dict[str, Any
     erp_changes = {
         name: to_jsonable_python(value)
         for name, value in values.items()
-        if name != "erp_revision" and getattr(customer, name) != value
+        if name not in UNSERVED_COLUMNS and getattr(customer, name) != value
     }
     set_values(customer, values)
-    pending_edits = get_pending_edits(customer)
+    pending_edits = customer.pending_edits
     # After a lost response, the feed shows a seller's own edit. That is not the ERP's change.
     is_own_edit = any(erp_changes.items() <= edit.changes.items() for edit in pending_edits)
     is_changed_by_erp = bool(erp_changes) and not is_own_edit

@@ -1,5 +1,8 @@
 """When a waiting order or customer may next be sent."""
 
+import time
+from collections.abc import Iterator
+from contextlib import contextmanager
 from datetime import timedelta
 from uuid import UUID
 
@@ -7,8 +10,8 @@ import structlog
 from sqlalchemy.orm import Session
 
 from mascate.database import open_session
-from mascate.erp.connections import apply_retry_after, is_connection_ready
-from mascate.erp.errors import ErpError
+from mascate.erp.connections import is_connection_ready, pause_connection
+from mascate.erp.errors import ErpError, FailureCode
 from mascate.erp.models import SubmissionAttempt
 from mascate.models import get_current_time
 from mascate.settings import get_settings
@@ -41,16 +44,39 @@ def start_attempt(
     return attempt
 
 
-def schedule_retry(company_id: UUID, entity: Entity, record_id: UUID, error: ErpError) -> None:
-    logger.warning(
-        "erp_submission_failed", entity=entity, record_id=str(record_id), error=str(error)
-    )
+@contextmanager
+def retry_on_failure(company_id: UUID, entity: Entity, record_id: UUID) -> Iterator[None]:
+    """Record a failure of the block for the manager to see, and schedule the next attempt."""
+    log = logger.bind(entity=entity, record_id=str(record_id))
+    start_time = time.monotonic()
+    try:
+        yield
+    except ErpError as error:
+        log.warning("erp_submission_failed", error=str(error))
+        pause_seconds = calculate_pause_seconds(time.monotonic() - start_time)
+        pause_connection(company_id, max(pause_seconds, error.retry_after_seconds))
+        schedule_retry(company_id, entity, record_id, error.code)
+    except Exception:
+        log.exception("erp_submission_crashed")
+        schedule_retry(company_id, entity, record_id, FailureCode.INTERNAL)
+
+
+def calculate_pause_seconds(failure_duration_seconds: float) -> float:
+    """Without a pause, one company's backlog for a silent ERP would occupy every worker."""
+    settings = get_settings()
+    if failure_duration_seconds < settings.erp_timeout_seconds / 2:
+        return 0
+    return settings.erp_timeout_seconds + settings.erp_retry_delay_seconds
+
+
+def schedule_retry(
+    company_id: UUID, entity: Entity, record_id: UUID, failure_code: FailureCode
+) -> None:
     with open_session() as session:
-        apply_retry_after(session, company_id, error)
         key = (company_id, entity, record_id)
         # The row is gone if a feed has shown meanwhile that the ERP took the record.
         if attempt := session.get(SubmissionAttempt, key, with_for_update=True):
-            attempt.failure_code = error.code
+            attempt.failure_code = failure_code
             attempt.next_attempt_at = get_current_time() + calculate_delay(attempt.attempt_count)
 
 

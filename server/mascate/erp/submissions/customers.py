@@ -7,23 +7,22 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from mascate.catalog.models import PriceTable
-from mascate.customers.models import Customer, CustomerEdit
+from mascate.customers.models import Customer
+from mascate.customers.rules import CHANGED_IN_ERP, build_duplicate_violation
 from mascate.customers.service import find_differences, get_stored_values, set_rejection
 from mascate.database import open_session
 from mascate.erp.connections import open_company_connector, record_import_request
 from mascate.erp.customer_values import (
-    CHANGED_IN_ERP,
     TEXT_COLUMNS,
     build_erp_values,
     complete_registration,
-    get_pending_edits,
     set_values,
 )
-from mascate.erp.errors import ErpConflictError, ErpError, ErpRejectionError
+from mascate.erp.errors import ErpConflictError, ErpRejectionError
 from mascate.erp.feeds.codes import CodeIndex
 from mascate.erp.locks import LockScope, try_lock
 from mascate.erp.records import CustomerRecord, CustomerSubmission
-from mascate.erp.submissions.attempts import pop_attempt, schedule_retry, start_attempt
+from mascate.erp.submissions.attempts import pop_attempt, retry_on_failure, start_attempt
 from mascate.errors import Violation
 from mascate.models import JsonObject
 from mascate.sync.models import Entity
@@ -44,16 +43,18 @@ def send_customer(company_id: UUID, customer_id: UUID) -> None:
     """Send the customer's registration, then its edits one at a time, until none is due."""
     with try_lock(LockScope.CUSTOMER, customer_id) as is_locked:
         while is_locked and (request := _start_request(company_id, customer_id)):
-            try:
-                with open_company_connector(company_id) as connector:
-                    record = connector.submit_customer(customer_id, request.submission)
-            except ErpRejectionError as rejection:
-                _store_rejection(request, rejection)
-            except ErpError as error:
-                schedule_retry(company_id, Entity.CUSTOMER, customer_id, error)
-                return
-            else:
-                _store_acceptance(request, record)
+            with retry_on_failure(company_id, Entity.CUSTOMER, customer_id):
+                _send_request(request)
+
+
+def _send_request(request: CustomerRequest) -> None:
+    try:
+        with open_company_connector(request.company_id) as connector:
+            record = connector.submit_customer(request.customer_id, request.submission)
+    except ErpRejectionError as rejection:
+        _store_rejection(request, rejection)
+    else:
+        _store_acceptance(request, record)
 
 
 def _start_request(company_id: UUID, customer_id: UUID) -> CustomerRequest | None:
@@ -61,7 +62,7 @@ def _start_request(company_id: UUID, customer_id: UUID) -> CustomerRequest | Non
         customer = session.scalar(select(Customer).filter_by(company_id=company_id, id=customer_id))
         if customer is None:
             return None
-        edit = next(iter(get_pending_edits(customer)), None)
+        edit = next(iter(customer.pending_edits), None)
         is_registration = customer.erp_code is None and customer.reject_code is None
         if not (is_registration or edit):
             return None
@@ -80,11 +81,13 @@ def _start_request(company_id: UUID, customer_id: UUID) -> CustomerRequest | Non
 def _build_submission(
     session: Session, customer: Customer, values: JsonObject
 ) -> CustomerSubmission:
-    table_id = values["price_table_id"]
+    price_table_code = customer.unknown_price_table_code
+    if table_id := values["price_table_id"]:
+        price_table_code = session.get_one(PriceTable, UUID(table_id)).erp_code
     return CustomerSubmission(
         code=customer.erp_code,
         base_version=customer.erp_revision,
-        price_table_code=session.get_one(PriceTable, UUID(table_id)).erp_code if table_id else None,
+        price_table_code=price_table_code,
         **{name: values[name] for name in TEXT_COLUMNS},
     )
 
@@ -97,8 +100,7 @@ def _store_acceptance(request: CustomerRequest, record: CustomerRecord) -> None:
         if request.author_id:
             _complete_edit(customer, request, erp_values)
         elif duplicate := _find_other_customer(session, customer, record.code):
-            params = {"customerId": str(duplicate.id), "customerName": duplicate.name}
-            set_rejection(customer, Violation("tax_id_duplicate", params))
+            set_rejection(customer, build_duplicate_violation(duplicate))
         else:
             first_sent_values = attempt.first_sent_values if attempt else request.values
             complete_registration(customer, erp_values, first_sent_values)
@@ -113,7 +115,7 @@ def _find_other_customer(session: Session, customer: Customer, erp_code: str) ->
 def _complete_edit(customer: Customer, request: CustomerRequest, erp_values: JsonObject) -> None:
     later_changes = _find_later_changes(customer, request)
     set_values(customer, erp_values)
-    edit = _find_edit(customer, request)
+    edit = customer.find_edit(request.author_id)
     if edit and later_changes:
         edit.changes = later_changes
     elif edit:
@@ -124,7 +126,7 @@ def _store_rejection(request: CustomerRequest, rejection: ErpRejectionError) -> 
     with open_session() as session:
         customer = _lock_customer(session, request)
         pop_attempt(session, request.company_id, Entity.CUSTOMER, customer.id)
-        rejected_record = _find_edit(customer, request) if request.author_id else customer
+        rejected_record = customer.find_edit(request.author_id) if request.author_id else customer
         # The rejection is of older values, so the newer ones get their own attempt.
         if rejected_record is None or _find_later_changes(customer, request):
             return
@@ -144,12 +146,8 @@ def _lock_customer(session: Session, request: CustomerRequest) -> Customer:
     return customer
 
 
-def _find_edit(customer: Customer, request: CustomerRequest) -> CustomerEdit | None:
-    return next((edit for edit in customer.edits if edit.author_id == request.author_id), None)
-
-
 def _find_later_changes(customer: Customer, request: CustomerRequest) -> JsonObject:
     """Return what the seller changed while `request` was in flight."""
-    edit = _find_edit(customer, request)
+    edit = customer.find_edit(request.author_id)
     current_values = get_stored_values(customer) | (edit.changes if edit else {})
     return find_differences(current_values, request.values)

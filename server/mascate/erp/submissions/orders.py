@@ -13,11 +13,11 @@ from mascate.companies.models import Company
 from mascate.customers.models import Customer
 from mascate.database import open_session
 from mascate.erp.connections import open_company_connector
-from mascate.erp.errors import ErpError, ErpRejectionError
+from mascate.erp.errors import ErpRejectionError
 from mascate.erp.locks import LockScope, try_lock
-from mascate.erp.order_status import store_order_rejection, store_order_status
-from mascate.erp.records import OrderLineSubmission, OrderSubmission
-from mascate.erp.submissions.attempts import schedule_retry, start_attempt
+from mascate.erp.order_status import read_statuses, store_order_rejection, store_order_status
+from mascate.erp.records import OrderLineSubmission, OrderStatusRecord, OrderSubmission
+from mascate.erp.submissions.attempts import retry_on_failure, start_attempt
 from mascate.errors import Violation
 from mascate.orders.models import Order, OrderStatus
 from mascate.sync.models import Entity
@@ -51,18 +51,32 @@ def _send_locked_order(order: Order) -> None:
         return
 
     with open_session() as session:
-        if start_attempt(session, order.company_id, Entity.ORDER, order.id) is None:
+        attempt = start_attempt(session, order.company_id, Entity.ORDER, order.id)
+        if attempt is None:
             return
         submission = _build_submission(session, order, customer.erp_code)
-    try:
-        with open_company_connector(order.company_id) as connector:
-            record = connector.submit_order(order.id, submission)
-    except ErpRejectionError as rejection:
-        store_order_rejection(order, Violation("erp_rejected"), str(rejection))
-    except ErpError as error:
-        schedule_retry(order.company_id, Entity.ORDER, order.id, error)
-    else:
-        store_order_status(order, record)
+    with retry_on_failure(order.company_id, Entity.ORDER, order.id):
+        try:
+            record = _submit_order(order, submission, attempt.attempt_count)
+        except ErpRejectionError as rejection:
+            store_order_rejection(order, Violation("erp_rejected"), str(rejection))
+        else:
+            store_order_status(order, record)
+
+
+def _submit_order(
+    order: Order, submission: OrderSubmission, attempt_count: int
+) -> OrderStatusRecord:
+    with open_company_connector(order.company_id) as connector:
+        try:
+            return connector.submit_order(order.id, submission)
+        except ErpRejectionError:
+            # An ERP may refuse a repeat of an order that it took, say for the credit that the
+            # order itself has used. The seller would then resend it under a new id.
+            records = read_statuses(connector, [order.id]) if attempt_count > 1 else []
+            if record := next((each for each in records if each.id == order.id), None):
+                return record
+            raise
 
 
 def _build_submission(session: Session, order: Order, customer_code: str) -> OrderSubmission:

@@ -1,7 +1,8 @@
 """An in-memory ERP that implements docs/erp-rest-contract.md."""
 
 import json
-from threading import Lock
+from contextlib import contextmanager
+from threading import Event, Lock
 
 import httpx
 
@@ -73,6 +74,20 @@ class FakeErp:
             self.serve_contract(request)
 
         self.overrides[resource] = handle_request
+
+    @contextmanager
+    def withhold_responses(self, resource):
+        """Leave requests to `resource` unanswered until the block ends."""
+        has_ended = Event()
+
+        def handle_request(_request):
+            has_ended.wait()
+
+        self.overrides[resource] = handle_request
+        try:
+            yield
+        finally:
+            has_ended.set()
 
     def count_requests(self, resource):
         return sum(request.url.path.split("/")[2] == resource for request in self.requests)
