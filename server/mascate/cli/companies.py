@@ -1,16 +1,12 @@
-from collections.abc import Iterator
-from contextlib import contextmanager
 from typing import Annotated
 from uuid import UUID
 
 import typer
-from pydantic import ValidationError
-from pydantic.alias_generators import to_snake
 from sqlalchemy import select
-from sqlalchemy.orm import Session
 
 from mascate.auth.invitations import invite_user
 from mascate.cli import erp
+from mascate.cli.failures import report_invalid_option
 from mascate.companies import service
 from mascate.companies.models import Company, Language
 from mascate.companies.schemas import NewCompany, NewManager, SupportContact
@@ -18,35 +14,10 @@ from mascate.database import open_session
 from mascate.erp.connections import save_connection
 from mascate.erp.connector import ConnectorName
 from mascate.erp.tasks import request_import
-from mascate.errors import AppError
 from mascate.users.models import Role
 from mascate.users.service import remove_manager
 
 app = typer.Typer(help="Manage companies and their managers.", no_args_is_help=True)
-
-
-@contextmanager
-def report_invalid_option(option_prefix: str = "--") -> Iterator[None]:
-    """Turn a validation error into a usage error that names the option of the invalid field."""
-    try:
-        yield
-    except ValidationError as error:
-        first_error = error.errors()[0]
-        field_name = "".join(to_snake(str(part)) for part in first_error["loc"])
-        option = option_prefix + field_name.replace("_", "-") if field_name else None
-        message = first_error["msg"].removeprefix("Value error, ")
-        raise typer.BadParameter(message, param_hint=option) from error
-
-
-@contextmanager
-def open_command_session() -> Iterator[Session]:
-    """A session whose refusals end the command with their message."""
-    try:
-        with open_session() as session:
-            yield session
-    except AppError as error:
-        typer.echo(str(error), err=True)
-        raise typer.Exit(1) from error
 
 
 @app.command("create")
@@ -70,7 +41,7 @@ def create_company(
         manager = NewManager(name=manager_name, email=manager_email)
     connection = erp.build_connection_settings(connector, url, token, username, webhook_secret)
 
-    with open_command_session() as session:
+    with open_session() as session:
         company = Company(**values.model_dump(by_alias=False))
         session.add(company)
         session.flush()
@@ -84,7 +55,7 @@ def create_company(
 @app.command("list")
 def list_companies() -> None:
     """Print each company's id and name."""
-    with open_command_session() as session:
+    with open_session() as session:
         for company in session.scalars(select(Company).order_by(Company.name)):
             typer.echo(f"{company.id}  {company.name}")
 
@@ -99,7 +70,7 @@ def set_support_contact(
     """Set the one contact that supports both the app and the ERP."""
     with report_invalid_option():
         contact = SupportContact(name=name, email=email, phone=phone)
-    with open_command_session() as session:
+    with open_session() as session:
         service.set_support_contact(session, service.get_company(session, company_id), contact)
     typer.echo("The support contact is saved. Phones get it at their next sync.")
 
@@ -113,7 +84,7 @@ def invite_manager(
     """Invite another manager, or send a manager's invitation again."""
     with report_invalid_option():
         manager = NewManager(name=name, email=email)
-    with open_command_session() as session:
+    with open_session() as session:
         company = service.get_company(session, company_id)
         invite_user(session, company, email=manager.email, name=manager.name, role=Role.MANAGER)
     typer.echo(f"The worker will e-mail the invitation to {manager.email}.")
@@ -122,6 +93,6 @@ def invite_manager(
 @app.command("remove-manager")
 def remove_company_manager(company_id: UUID, email: Annotated[str, typer.Option()]) -> None:
     """End a manager's access, or revoke the invitation. A company keeps at least one manager."""
-    with open_command_session() as session:
+    with open_session() as session:
         remove_manager(session, company_id, email.strip().lower())
     typer.echo("The manager is removed.")

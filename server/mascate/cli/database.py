@@ -1,5 +1,4 @@
 import typer
-from sqlalchemy.exc import OperationalError
 
 from mascate.migrations import upgrade_database
 
@@ -9,9 +8,5 @@ app = typer.Typer()
 @app.command("migrate")
 def migrate_database() -> None:
     """Create or upgrade the tables of the database at DATABASE_URL."""
-    try:
-        upgrade_database()
-    except OperationalError as error:
-        typer.echo(f"The database at DATABASE_URL is unavailable: {error.orig}", err=True)
-        raise typer.Exit(1) from error
+    upgrade_database()
     typer.echo("The database is up to date.")

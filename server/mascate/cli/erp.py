@@ -1,18 +1,18 @@
-from collections.abc import Iterator
-from contextlib import contextmanager
 from typing import Annotated
 from uuid import UUID
 
 import typer
-from pydantic import ValidationError
 
+from mascate.cli.failures import create_failure_exit, report_invalid_option
 from mascate.companies.models import Company
 from mascate.database import open_session
-from mascate.erp.connections import ErpNotConnectedError, open_company_connector, save_connection
+from mascate.erp.connections import open_company_connector, save_connection
 from mascate.erp.connector import ConnectionSettings, ConnectorName
+from mascate.erp.connectors import open_connector
 from mascate.erp.errors import ErpError
 from mascate.erp.importer import run_import
 from mascate.erp.schemas import FeedReport
+from mascate.settings import get_settings
 
 app = typer.Typer(help="Manage ERP connections.", no_args_is_help=True)
 
@@ -43,20 +43,22 @@ def build_connection_settings(
     connector: ConnectorName, url: str, token: str, username: str | None, webhook_secret: str | None
 ) -> ConnectionSettings:
     """Validate the connection options. Raises typer.BadParameter naming the invalid one."""
-    try:
-        return ConnectionSettings.model_validate(
+    with report_invalid_option():
+        settings = ConnectionSettings.model_validate(
             {
                 "connector": connector,
                 "url": url,
                 "token": token.strip(),
-                "username": username,
-                "webhook_secret": webhook_secret,
+                "username": username.strip() if username else None,
+                "webhook_secret": webhook_secret.strip() if webhook_secret else None,
             }
         )
-    except ValidationError as error:
-        first_error = error.errors()[0]
-        option = f"--{first_error['loc'][0]}"
-        raise typer.BadParameter(first_error["msg"], param_hint=option) from error
+    # A connector checks its own settings when it is created, and sends no request until used.
+    try:
+        with open_connector(settings, get_settings().erp_timeout_seconds):
+            return settings
+    except ErpError as error:
+        raise typer.BadParameter(str(error)) from error
 
 
 @app.command("connect")
@@ -80,20 +82,18 @@ def connect_erp(
 @app.command("test")
 def check_erp_connection(company_id: UUID) -> None:
     """Check that the ERP answers and accepts the credentials."""
-    with exit_on_erp_failure(), open_company_connector(company_id) as connector:
+    with open_company_connector(company_id) as connector:
         typer.echo(f"Connected to {connector.check_connection()}.")
 
 
 @app.command("import")
 def import_erp_data(company_id: UUID) -> None:
     """Import every feed now, and print what changed."""
-    with exit_on_erp_failure():
-        report = run_import(company_id)
+    report = run_import(company_id)
     for feed_report in report.feeds:
         print_feed_report(feed_report)
     if report.failure_code:
-        typer.echo(f"The import failed: {report.failure_code}", err=True)
-        raise typer.Exit(1)
+        raise create_failure_exit(f"The import failed: {report.failure_code}")
 
 
 def print_feed_report(report: FeedReport) -> None:
@@ -106,12 +106,3 @@ def print_feed_report(report: FeedReport) -> None:
         )
     for row in report.skipped_rows:
         typer.echo(f"  {row.code or '(no code)'}: {row.reason} {row.detail}")
-
-
-@contextmanager
-def exit_on_erp_failure() -> Iterator[None]:
-    try:
-        yield
-    except (ErpError, ErpNotConnectedError) as error:
-        typer.echo(f"{error.code}: {error}", err=True)
-        raise typer.Exit(1) from error
