@@ -1,3 +1,5 @@
+from decimal import Decimal
+
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.exc import IntegrityError
@@ -42,6 +44,9 @@ def invite_user(session: Session, company: Company, *, email: str, name: str, ro
 
     user.name = name
     user.role = role
+    if role == Role.MANAGER:
+        # Managers set the sellers' limits, and nobody sets theirs.
+        user.max_discount_pct = Decimal(100)
     user.active = True
     user.password_hash = None
     revoke_links(session, user)

@@ -104,3 +104,9 @@ def test_last_manager_who_can_sign_in_is_kept(company, manager, manager_client):
     result = run_command("remove-manager", company.id, "--email", manager.email)
 
     assert (result.exit_code, manager_client.get("/sellers").status_code) == (1, 200)
+
+
+def test_manager_has_no_discount_limit(client, mailbox):
+    run_command(*CREATE_ARGUMENTS)
+
+    assert accept_invitation(client, mailbox)["user"]["maxDiscountPct"] == "100"
