@@ -1,3 +1,5 @@
+import re
+from email.utils import parseaddr
 from functools import cache
 from pathlib import Path
 from typing import Annotated, Literal
@@ -19,6 +21,14 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 def validate_rate_limit(value: str) -> str:
     limits.parse(value)
     return value
+
+
+def parse_sender_address(value: str) -> str:
+    """Drop the display name, if there is one: each e-mail carries its company's."""
+    _, address = parseaddr(value)
+    if not re.fullmatch(r"[^@\s]+@[^@\s]+", address):
+        raise ValueError(f"must be an address such as orders@example.com, got {value}")
+    return address
 
 
 RateLimit = Annotated[str, AfterValidator(validate_rate_limit)]
@@ -45,7 +55,7 @@ class Settings(BaseSettings):
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
-    mail_from: str
+    mail_from: Annotated[str, AfterValidator(parse_sender_address)]
     mail_sweep_interval_seconds: PositiveFloat = 30
     mail_retry_delay_seconds: PositiveFloat = 30
 

@@ -10,6 +10,7 @@ from mascate.settings import get_settings
         ("ENCRYPTION_KEY", "too-short"),
         ("DATABASE_URL", "mysql://localhost/mascate"),
         ("RATE_LIMIT_PER_ACCOUNT", "often"),
+        ("MAIL_FROM", "Aurora Foods"),
     ],
 )
 def test_invalid_variable_stops_process_with_its_name(monkeypatch, name, value):

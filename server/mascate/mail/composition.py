@@ -1,7 +1,7 @@
 """Turns a stored e-mail into the message to send."""
 
 from email.message import EmailMessage
-from email.utils import format_datetime, parseaddr
+from email.utils import format_datetime
 
 from sqlalchemy.orm import Session
 
@@ -44,8 +44,7 @@ def compose_message(session: Session, email: OutgoingEmail) -> EmailMessage:
         content = build_account_link_content(session, LinkPurpose(email.kind), user, localizer)
 
     message = build_message(content, load_brand(user.company), localizer)
-    _, sender_email = parseaddr(get_settings().mail_from)
-    sender = build_address(user.company.name, sender_email)
+    sender = build_address(user.company.name, get_settings().mail_from)
     message["From"] = sender
     message["To"] = build_address("", email.recipient)
     message["Date"] = format_datetime(get_current_time())

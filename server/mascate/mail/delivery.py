@@ -10,7 +10,12 @@ from sqlalchemy.orm import Session
 from mascate.database import open_session
 from mascate.mail.composition import compose_message
 from mascate.mail.models import EmailKind, EmailStatus, FailureCode, OutgoingEmail
-from mascate.mail.smtp import PermanentDeliveryError, TransientDeliveryError, send_message
+from mascate.mail.smtp import (
+    DeliveryTimeoutError,
+    PermanentDeliveryError,
+    TransientDeliveryError,
+    send_message,
+)
 from mascate.models import get_current_time
 from mascate.settings import get_settings
 from mascate.sync.models import Entity
@@ -21,6 +26,7 @@ MAX_ATTEMPT_COUNT = 30
 MAX_RETRY_DELAY = timedelta(hours=1)
 # Longer than any SMTP exchange. If the worker dies, the e-mail is due again after this.
 CLAIM_DURATION = timedelta(minutes=5)
+PAUSE_AFTER_TIMEOUT = timedelta(minutes=2)
 SWEEP_BATCH_SIZE = 500
 
 logger = structlog.get_logger()
@@ -66,6 +72,17 @@ def schedule_retry(email: OutgoingEmail) -> None:
         )
 
 
+def postpone_due_emails() -> None:
+    """Keep a silent SMTP server from occupying the workers, which also submit the orders."""
+    due_ids = select(OutgoingEmail.id).where(build_due_condition())
+    with open_session() as session:
+        session.execute(
+            update(OutgoingEmail)
+            .where(OutgoingEmail.id.in_(due_ids.with_for_update(skip_locked=True)))
+            .values(next_attempt_at=get_current_time() + PAUSE_AFTER_TIMEOUT)
+        )
+
+
 def record_outcome(email: OutgoingEmail, failure_code: FailureCode | None) -> None:
     with open_session() as session:
         now = get_current_time()
@@ -102,6 +119,8 @@ def deliver_email(email_id: UUID) -> None:
     except TransientDeliveryError as error:
         logger.warning("email_deferred", email_id=str(email.id), error=str(error))
         schedule_retry(email)
+        if isinstance(error, DeliveryTimeoutError):
+            postpone_due_emails()
     except PermanentDeliveryError as error:
         record_outcome(email, error.failure_code)
     else:

@@ -13,6 +13,10 @@ class TransientDeliveryError(Exception):
     """An outage, or a fault in the SMTP settings that the operator can correct."""
 
 
+class DeliveryTimeoutError(TransientDeliveryError):
+    """The SMTP server did not answer within SMTP_TIMEOUT_SECONDS."""
+
+
 class PermanentDeliveryError(Exception):
     def __init__(self, failure_code: FailureCode) -> None:
         super().__init__(f"The SMTP server refused the e-mail: {failure_code}")
@@ -33,6 +37,8 @@ def send_message(message: EmailMessage, recipient: str) -> None:
             start_tls=settings.smtp_security == "starttls",
             timeout=SMTP_TIMEOUT_SECONDS,
         )
+    except aiosmtplib.SMTPTimeoutError as error:
+        raise DeliveryTimeoutError(repr(error)) from error
     except (aiosmtplib.SMTPException, OSError) as error:
         if failure_code := find_permanent_failure(error):
             raise PermanentDeliveryError(failure_code) from error

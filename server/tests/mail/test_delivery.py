@@ -1,3 +1,4 @@
+import socket
 from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 
@@ -6,8 +7,8 @@ from sqlalchemy import select
 
 from mascate.companies.models import Language
 from mascate.database import open_session
-from mascate.mail import tasks
-from mascate.mail.delivery import claim_email, deliver_email
+from mascate.mail import smtp, tasks
+from mascate.mail.delivery import claim_email, deliver_email, list_due_email_ids
 from mascate.mail.models import EmailKind, OutgoingEmail
 from mascate.mail.service import queue_account_email
 from mascate.models import get_current_time
@@ -130,3 +131,17 @@ def test_missing_logo_file_does_not_stop_email(company, email, mailbox):
     update_record(company, logo_key="missing.png")
 
     assert len(mailbox.receive_messages()) == 1
+
+
+def test_silent_server_does_not_occupy_a_worker_for_each_email(
+    seller, email, override_settings, monkeypatch, session
+):
+    monkeypatch.setattr(smtp, "SMTP_TIMEOUT_SECONDS", 0.2)
+    queue_account_email(session, seller, EmailKind.PASSWORD_RESET, Language.ENGLISH)
+    session.commit()
+
+    with socket.create_server(("127.0.0.1", 0)) as silent_server:
+        override_settings(smtp_port=silent_server.getsockname()[1])
+        deliver_email(email.id)
+
+    assert list_due_email_ids(session) == []
