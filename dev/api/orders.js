@@ -2,6 +2,7 @@ import {z} from 'zod';
 import {findCustomerPolicy, getCustomerName} from '../../src/domain/customer';
 import {formatLocalDate} from '../../src/domain/dates';
 import {findOrderViolation} from '../../src/domain/orderRules';
+import {isSale} from '../../src/domain/orderStatus';
 import {
   calculateLineTotal,
   calculateOrderTotals,
@@ -121,6 +122,16 @@ function createOrder(user, id, payload) {
   };
 }
 
+function findResendViolation(database, {sellerId, replacesOrderId}) {
+  const isEarlierResend = order =>
+    order.sellerId === sellerId &&
+    order.replacesOrderId === replacesOrderId &&
+    isSale(order);
+  return replacesOrderId && database.list('order').some(isEarlierResend)
+    ? {code: 'order_already_resent'}
+    : null;
+}
+
 /** Stores `order` with recomputed totals, or as it came with the rule that rejects it. */
 function saveSubmission(database, user, order) {
   const context = createRuleContext(database, user, order);
@@ -136,7 +147,10 @@ function saveSubmission(database, user, order) {
   const {total} = pricedOrder;
   const totalViolation =
     total === order.total ? null : {code: 'total_changed', params: {total}};
-  const violation = findOrderViolation(pricedOrder, context) ?? totalViolation;
+  const violation =
+    findOrderViolation(pricedOrder, context) ??
+    totalViolation ??
+    findResendViolation(database, order);
   if (violation) {
     database.save('order', {...order, ...createOrderRejection(violation)});
     return violation;

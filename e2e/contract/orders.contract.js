@@ -161,3 +161,18 @@ test('queues one mirror e-mail per idempotency key', async ({ana}) => {
       {id: headers['Idempotency-Key'], orderId: order.id, status: 'sent'},
     ]);
 });
+
+test('rejects a second resend of one rejected order', async ({ana}) => {
+  const replacesOrderId = createUuid();
+  await ana.pushRecord('order', {...ana.createSubmission(), replacesOrderId});
+
+  const result = await ana.pushRecord('order', {
+    ...ana.createSubmission(),
+    replacesOrderId,
+  });
+
+  expect(result).toMatchObject({
+    code: 'order_already_resent',
+    record: {status: 'rejected'},
+  });
+});

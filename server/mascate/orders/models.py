@@ -27,6 +27,9 @@ class OrderStatus(StrEnum):
     REJECTED = "rejected"
 
 
+SALE_STATUSES = (OrderStatus.SUBMITTED, OrderStatus.RECEIVED, OrderStatus.INVOICED)
+
+
 class Order(SyncedRecord):
     """An order with the status `submitted` is waiting to be sent to the ERP.
 

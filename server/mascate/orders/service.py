@@ -1,11 +1,12 @@
 from dataclasses import asdict
 from uuid import UUID
 
+from sqlalchemy import select
 from sqlalchemy.orm import Session, selectinload
 
 from mascate.errors import INVALID_PAYLOAD, Violation
 from mascate.models import get_current_time
-from mascate.orders.models import Order, OrderLine, OrderStatus
+from mascate.orders.models import SALE_STATUSES, Order, OrderLine, OrderStatus
 from mascate.orders.rule_context import RuleContext, load_rule_context
 from mascate.orders.rules import find_order_violation, recalculate_totals
 from mascate.orders.schemas import OrderPayload
@@ -14,6 +15,7 @@ from mascate.sync.watermark import advance_watermark
 from mascate.users.models import User
 
 ALREADY_SUBMITTED = Violation("order_already_submitted")
+ALREADY_RESENT = Violation("order_already_resent")
 
 
 def build_order(seller: User, order_id: UUID, payload: OrderPayload) -> Order:
@@ -80,6 +82,18 @@ def summarize_submission(order: Order) -> tuple[object, ...]:
     )
 
 
+def is_second_resend(session: Session, order: Order) -> bool:
+    """Two phones that are offline can each resend the same rejected order."""
+    if order.replaces_order_id is None:
+        return False
+    earlier_resends = select(Order).where(
+        Order.seller_id == order.seller_id,
+        Order.replaces_order_id == order.replaces_order_id,
+        Order.status.in_(SALE_STATUSES),
+    )
+    return bool(session.scalar(select(earlier_resends.exists())))
+
+
 def save_order(
     session: Session, seller: User, order_id: UUID, payload: OrderPayload
 ) -> Violation | None:
@@ -92,15 +106,19 @@ def save_order(
     # The rules ran first, because the company's other pushes wait from here to the commit.
     order.updated_at = advance_watermark(session, seller.company_id, Entity.ORDER, seller.id)
     stored_order = session.get(Order, order_id, options=[selectinload(Order.lines)])
-    if stored_order is None:
-        session.add(order)
-        return violation
-    if stored_order.seller_id != seller.id:
+    if stored_order and stored_order.seller_id != seller.id:
         return INVALID_PAYLOAD
-    if stored_order.status != OrderStatus.DRAFT:
+    if stored_order and stored_order.status != OrderStatus.DRAFT:
         is_repeat = summarize_submission(order) == summarize_submission(stored_order)
         return None if is_repeat else ALREADY_SUBMITTED
-    session.merge(order)
+
+    if order.status == OrderStatus.SUBMITTED and is_second_resend(session, order):
+        violation = ALREADY_RESENT
+        reject_order(order, violation)
+    if stored_order:
+        session.merge(order)
+    else:
+        session.add(order)
     return violation
 
 

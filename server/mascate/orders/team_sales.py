@@ -5,7 +5,7 @@ from sqlalchemy import ColumnElement, and_, func, select, tuple_
 from sqlalchemy.orm import Session, aliased, joinedload
 
 from mascate.companies.models import Company
-from mascate.orders.models import Order, OrderStatus
+from mascate.orders.models import SALE_STATUSES, Order
 from mascate.orders.team_sales_schemas import (
     DayTotal,
     SellerTotal,
@@ -18,7 +18,6 @@ from mascate.orders.team_sales_schemas import (
 from mascate.users.models import User
 
 PAGE_SIZE = 50
-SALE_STATUSES = (OrderStatus.SUBMITTED, OrderStatus.RECEIVED, OrderStatus.INVOICED)
 
 ORDER_COUNT = func.count().label("order_count")
 ORDER_TOTAL = func.sum(Order.total).label("total")

@@ -26,6 +26,8 @@ export const rules = {
     'The policy discount changed, so the total would now be {{total}}',
   order_already_submitted:
     'Another version of this order was already submitted from another phone',
+  order_already_resent:
+    'The rejected order that this one replaces was already resent from another phone',
   order_not_editable: 'This order was already submitted or discarded',
   erp_rejected: 'The ERP did not accept it',
   invalid_payload:

@@ -26,6 +26,8 @@ export const rules = {
   total_changed: 'O desconto comercial mudou, e o total agora seria {{total}}',
   order_already_submitted:
     'Outra versão deste pedido já foi emitida em outro celular',
+  order_already_resent:
+    'O pedido recusado que este substitui já foi reenviado de outro celular',
   order_not_editable: 'Este pedido já foi emitido ou descartado',
   erp_rejected: 'O ERP não aceitou',
   invalid_payload: 'Os dados chegaram com erro. Confira e envie de novo.',
