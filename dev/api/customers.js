@@ -20,6 +20,7 @@ const payloadSchema = z.object({
   postalCode: optionalText,
   priceTableId: optionalText,
   erpVersion: z.int().nullish(),
+  editedFields: z.array(z.string()).nullish(),
 });
 
 /**
@@ -132,11 +133,12 @@ function saveRegistration(database, user, id, values) {
   return violation;
 }
 
-function saveEdit(database, user, row, {erpVersion, ...values}) {
+function saveEdit(database, user, row, {erpVersion, editedFields, ...values}) {
   const {id, pendingEdit} = row;
   const currentValues = {...row, ...pendingEdit?.changes};
   const changedEntries = Object.entries(values).filter(
-    ([field, value]) => value !== currentValues[field],
+    ([field, value]) =>
+      (editedFields?.includes(field) ?? true) && value !== currentValues[field],
   );
   const changes = Object.fromEntries(changedEntries);
   const isStale =
@@ -167,12 +169,12 @@ export function pushCustomer(database, user, {recordId, op, payload}) {
   if (op !== 'upsert' || !data || (row && !serializeCustomer(row, user))) {
     return {code: 'invalid_payload'};
   }
-  const {erpVersion, ...values} = {
+  const {erpVersion, editedFields, ...values} = {
     ...data,
     taxId: data.taxId && normalizeTaxId(data.taxId),
   };
   if (!row || isRejectedRegistration(row)) {
     return saveRegistration(database, user, recordId, values);
   }
-  return saveEdit(database, user, row, {...values, erpVersion});
+  return saveEdit(database, user, row, {...values, erpVersion, editedFields});
 }

@@ -126,3 +126,19 @@ test("keeps the ERP's values for an edit of another version", async ({ana}) => {
     },
   });
 });
+
+test("does not undo another seller's edit with an outdated field", async ({
+  ana,
+  bruno,
+}) => {
+  const customer = ana.findRecord('customer', 'C-001');
+  await bruno.pushRecord('customer', {...customer, number: '125'});
+
+  const result = await ana.pushRecord('customer', {
+    ...customer,
+    city: 'Santos',
+    editedFields: ['city'],
+  });
+
+  expect(result.record).toMatchObject({number: '125', city: 'Santos'});
+});

@@ -39,6 +39,23 @@ export function createCustomerFormValues(customer = {}) {
   };
 }
 
+const CUSTOMER_FIELD_NAMES = Object.keys(createCustomerFormValues());
+
+export function pickCustomerValues(
+  customer,
+  fieldNames = CUSTOMER_FIELD_NAMES,
+) {
+  return Object.fromEntries(fieldNames.map(name => [name, customer[name]]));
+}
+
+/** The form's fields in `values` that differ from those of `customer`. */
+export function pickChangedValues(values, customer) {
+  const changedNames = CUSTOMER_FIELD_NAMES.filter(
+    name => name in values && values[name] !== customer[name],
+  );
+  return pickCustomerValues(values, changedNames);
+}
+
 function createTextSchema(fieldName) {
   return z.string().max(CUSTOMER_FIELD_LENGTHS[fieldName], 'too_long');
 }

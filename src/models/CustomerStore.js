@@ -1,6 +1,7 @@
 import {computed, makeObservable} from 'mobx';
 import {v4 as createUuid} from 'uuid';
 import {getCustomerName, isRegistrationRejected} from '../domain/customer';
+import {pickChangedValues} from '../domain/customerSchema';
 import {normalizeSearchText, splitSearchWords} from '../domain/search';
 import {normalizeTaxId} from '../domain/taxId';
 import {compareText, RecordView} from './RecordView';
@@ -138,7 +139,7 @@ export class CustomerStore {
     }));
   }
 
-  /** `values` may carry the `erpVersion` that the edit started from. */
+  /** `values` holds the changed fields, and may carry the `erpVersion` that the edit started from. */
   async updateCustomer(id, values) {
     await this.load();
     return this.saveCustomer(() => {
@@ -148,7 +149,12 @@ export class CustomerStore {
           code: 'not_found',
         });
       }
-      return {...customer, ...values};
+      // An edit that is not uploaded yet is replaced, so its fields carry over.
+      const editedFields = new Set([
+        ...(customer.editedFields ?? []),
+        ...Object.keys(pickChangedValues(values, customer)),
+      ]);
+      return {...customer, ...values, editedFields: [...editedFields]};
     });
   }
 

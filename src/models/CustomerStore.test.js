@@ -95,6 +95,20 @@ it("keeps the ERP's version of a customer edited on both sides", async () => {
   });
 });
 
+it('reports only the fields that the seller changed as not applied', async () => {
+  const {phone, customers} = await openCustomers();
+  await customers.updateCustomer(CUSTOMER_ID, {city: 'Santos'});
+  await customers.updateCustomer(CUSTOMER_ID, {number: '125'});
+
+  phone.api.erp.changeCustomer(CUSTOMER_ID, {street: 'Rua Nova'});
+  await phone.sync();
+
+  expect(customers.getCustomer(CUSTOMER_ID).rejectedChanges).toEqual({
+    city: 'Santos',
+    number: '125',
+  });
+});
+
 it("reports an edit that the server cannot read, until the ERP's next change", async () => {
   const {phone, customers} = await openCustomers();
   await customers.updateCustomer(CUSTOMER_ID, {legalName: ''});

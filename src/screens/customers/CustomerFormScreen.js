@@ -9,6 +9,7 @@ import {isRegistrationRejected} from '../../domain/customer';
 import {
   createCustomerFormValues,
   createCustomerSchema,
+  pickChangedValues,
 } from '../../domain/customerSchema';
 import {useErrorMessage} from '../../hooks/useErrorMessage';
 import {useRejectionMessage} from '../../hooks/useRejectionMessage';
@@ -68,7 +69,7 @@ const CustomerForm = observer(function CustomerForm({
   async function updateCustomer(values) {
     if (isDirty || isResend) {
       await customers.updateCustomer(customer.id, {
-        ...values,
+        ...pickChangedValues(values, customer),
         erpVersion: customer.erpVersion,
       });
     }

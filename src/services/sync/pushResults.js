@@ -1,5 +1,5 @@
 import {v4 as createUuid} from 'uuid';
-import {pickCustomerValues} from './sendBatch';
+import {pickCustomerValues} from '../../domain/customerSchema';
 
 function describeRejection({code, params, reason}) {
   return {
@@ -32,7 +32,8 @@ function createRefusedCustomer({record: customer}, result) {
     ...describeRejection(result),
     syncState: 'rejected',
     rejectedAt: new Date().toISOString(),
-    rejectedChanges: erpCustomer && pickCustomerValues(customer),
+    rejectedChanges:
+      erpCustomer && pickCustomerValues(customer, customer.editedFields),
   };
 }
 

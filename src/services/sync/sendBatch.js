@@ -1,4 +1,4 @@
-import {createCustomerFormValues} from '../../domain/customerSchema';
+import {pickCustomerValues} from '../../domain/customerSchema';
 import {sendMirrorEmail} from '../api/orders';
 import {pushEntries} from '../api/sync';
 
@@ -10,17 +10,13 @@ const NON_REFUSAL_CODES = [
   'account_removed',
 ];
 
-export function pickCustomerValues(customer) {
-  const fieldNames = Object.keys(createCustomerFormValues());
-  return Object.fromEntries(fieldNames.map(name => [name, customer[name]]));
-}
-
 function createPayload({entity, op, record}) {
   if (op === 'delete') {
     return {};
   }
   if (entity === 'customer') {
-    return {...pickCustomerValues(record), erpVersion: record.erpVersion};
+    const {erpVersion, editedFields} = record;
+    return {...pickCustomerValues(record), erpVersion, editedFields};
   }
   return record;
 }
