@@ -81,10 +81,15 @@ scene(
 scene.describe('a new company', () => {
   scene.use({companyKey: 'serra-verde'});
 
-  scene('customers and home: empty', async ({app, company, capture, t}) => {
-    await app.signIn(company.users.clara);
-    await capture('home-empty');
-    await app.openTab(t('common:tabs.customers'));
-    await capture('customers-empty');
-  });
+  scene(
+    'home, customers and orders: empty',
+    async ({app, company, capture, t}) => {
+      await app.signIn(company.users.clara);
+      await capture('home-empty');
+      await app.openTab(t('common:tabs.customers'));
+      await capture('customers-empty');
+      await app.openTab(t('common:tabs.orders'));
+      await capture('orders-empty');
+    },
+  );
 });
