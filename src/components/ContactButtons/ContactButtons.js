@@ -42,5 +42,5 @@ export function ContactButtons({phone, email, message}) {
 
 const styles = StyleSheet.create({
   links: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
-  link: {flexGrow: 1, paddingHorizontal: spacing.sm},
+  link: {flexGrow: 1, minWidth: '30%', paddingHorizontal: spacing.sm},
 });

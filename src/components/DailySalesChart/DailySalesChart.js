@@ -5,6 +5,7 @@ import {useFormatters} from '../../hooks/useFormatters';
 import {spacing} from '../../theme';
 import {BarChart} from '../BarChart/BarChart';
 import {Card} from '../Card/Card';
+import {IconTile} from '../IconTile/IconTile';
 import {Text} from '../Text/Text';
 
 const DAYS_PER_WEEK = 7;
@@ -55,18 +56,28 @@ export function DailySalesChart({title, days}) {
           {formatMoney(selectedDay?.total ?? periodTotal)}
         </Text>
       </View>
-      <BarChart
-        bars={bars}
-        onSelect={bar =>
-          setSelectedDate(bar.key === selectedDate ? null : bar.key)
-        }
-      />
+      {periodTotal > 0 ? (
+        <BarChart
+          bars={bars}
+          onSelect={bar =>
+            setSelectedDate(bar.key === selectedDate ? null : bar.key)
+          }
+        />
+      ) : (
+        <View style={styles.emptyChart}>
+          <IconTile icon="chart" size={48} isRound />
+          <Text variant="caption" color="textSecondary" align="center">
+            {t('noSales')}
+          </Text>
+        </View>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: {gap: spacing.md, paddingHorizontal: spacing.sm},
+  emptyChart: {alignItems: 'center', gap: spacing.sm, padding: spacing.md},
   titles: {
     flexDirection: 'row',
     flexWrap: 'wrap',

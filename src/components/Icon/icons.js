@@ -30,6 +30,7 @@ import ImportCurve from 'iconsax-react-nativejs/dist/esm/ImportCurve';
 import InfoCircle from 'iconsax-react-nativejs/dist/esm/InfoCircle';
 import Lifebuoy from 'iconsax-react-nativejs/dist/esm/Lifebuoy';
 import Link1 from 'iconsax-react-nativejs/dist/esm/Link1';
+import Location from 'iconsax-react-nativejs/dist/esm/Location';
 import Lock1 from 'iconsax-react-nativejs/dist/esm/Lock1';
 import Logout from 'iconsax-react-nativejs/dist/esm/Logout';
 import MessageText from 'iconsax-react-nativejs/dist/esm/MessageText';
@@ -89,6 +90,7 @@ export const ICONS = {
   info: InfoCircle,
   link: Link1,
   list: RowVertical,
+  location: Location,
   lock: Lock1,
   maximize: Maximize4,
   menu: Category,

@@ -1,4 +1,5 @@
 import {StyleSheet} from 'react-native';
+import {spacing} from '../../theme';
 import {IconTile} from '../IconTile/IconTile';
 import {ListRow} from '../ListRow/ListRow';
 import {Text} from '../Text/Text';
@@ -22,10 +23,12 @@ export function MenuRow({icon, tone, label, value, onPress}) {
       }
       hasChevron={Boolean(onPress)}
       onPress={onPress}
+      style={styles.row}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  row: {paddingVertical: spacing.sm},
   value: {maxWidth: '40%'},
 });

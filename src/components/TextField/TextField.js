@@ -77,6 +77,7 @@ export function TextField({
           onBlur={handleBlur}
           style={[
             styles.input,
+            inputProps.readOnly && styles.readOnlyInput,
             inputProps.multiline && styles.multilineInput,
             style,
           ]}
@@ -112,6 +113,7 @@ const createStyles = ({colors}) =>
       outlineStyle: 'solid',
       outlineWidth: 0,
     },
+    readOnlyInput: {color: colors.textSecondary},
     multilineInput: {paddingVertical: spacing.md, textAlignVertical: 'top'},
     action: {marginRight: -spacing.sm},
   });

@@ -1,8 +1,15 @@
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import ToastMessage from 'react-native-toast-message';
-import {radius, shadows, sizes, spacing, useThemedStyles} from '../../theme';
-import {IconTile} from '../IconTile/IconTile';
+import {
+  createTheme,
+  radius,
+  shadows,
+  sizes,
+  spacing,
+  useThemedStyles,
+} from '../../theme';
+import {Icon} from '../Icon/Icon';
 import {SpringPressable} from '../SpringPressable/SpringPressable';
 import {Text} from '../Text/Text';
 
@@ -12,6 +19,8 @@ const TONE_ICONS = {
   warning: 'warning',
   neutral: 'info',
 };
+// The toast is dark in both colour schemes.
+const ICON_TONES = createTheme({colorScheme: 'dark'}).tones;
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 6000;
 
@@ -35,7 +44,12 @@ function Toast({message, tone, action}) {
 
   return (
     <View style={[styles.toast, !action && styles.passive]}>
-      <IconTile icon={TONE_ICONS[tone]} tone={tone} size={28} isRound />
+      <Icon
+        name={TONE_ICONS[tone]}
+        variant="Bold"
+        size={22}
+        color={ICON_TONES[tone].text}
+      />
       <Text variant="captionStrong" color="onInverse" style={styles.message}>
         {message}
       </Text>

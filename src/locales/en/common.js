@@ -13,6 +13,7 @@ export const common = {
   hidePassword: 'Hide password',
   loadFailed: 'This did not load',
   loading: 'Loading',
+  noSales: 'No sales in this period yet.',
   remove: 'Remove',
   retry: 'Try again',
   save: 'Save',
@@ -50,6 +51,7 @@ export const common = {
   },
   quantity: {
     label: 'Quantity of {{name}}',
+    unfinished: 'Finish the quantity to continue',
     increase: 'Increase {{name}}',
     decrease: 'Decrease {{name}}',
   },

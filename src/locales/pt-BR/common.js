@@ -13,6 +13,7 @@ export const common = {
   hidePassword: 'Ocultar senha',
   loadFailed: 'Não foi possível carregar',
   loading: 'Carregando',
+  noSales: 'Ainda não há vendas neste período.',
   remove: 'Remover',
   retry: 'Tentar de novo',
   save: 'Salvar',
@@ -50,6 +51,7 @@ export const common = {
   },
   quantity: {
     label: 'Quantidade de {{name}}',
+    unfinished: 'Complete a quantidade para continuar',
     increase: 'Aumentar {{name}}',
     decrease: 'Diminuir {{name}}',
   },

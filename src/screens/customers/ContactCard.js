@@ -1,9 +1,10 @@
 import {StyleSheet, View} from 'react-native';
-import {Avatar, Card, ContactButtons, Text} from '../../components';
+import {Avatar, Card, ContactButtons, Icon, Text} from '../../components';
 import {getCustomerName} from '../../domain/customer';
 import {formatPostalCode} from '../../domain/customerSchema';
 import {formatPhoneInput} from '../../domain/phoneNumber';
 import {formatTaxId} from '../../domain/taxId';
+import {useIsCompact} from '../../hooks/useIsCompact';
 import {spacing} from '../../theme';
 import {CustomerStatusBadge} from './CustomerStatusBadge';
 
@@ -28,22 +29,43 @@ function listContactLines({
     postalCode && formatPostalCode(postalCode),
   ];
   return [
-    tradeName && tradeName !== legalName && legalName,
-    joinParts(address, ' · '),
-    phone && formatPhoneInput(phone),
-    email,
-  ].filter(Boolean);
+    {
+      icon: 'briefcase',
+      text: tradeName && tradeName !== legalName && legalName,
+    },
+    {icon: 'location', text: joinParts(address, ' · ')},
+    {icon: 'call', text: phone && formatPhoneInput(phone)},
+    {icon: 'email', text: email},
+  ].filter(({text}) => text);
+}
+
+function ContactLine({icon, text}) {
+  return (
+    <View style={styles.contactLine}>
+      <Icon name={icon} size={16} color="textSecondary" />
+      <Text
+        selectable
+        variant="caption"
+        color="textSecondary"
+        style={styles.fill}
+      >
+        {text}
+      </Text>
+    </View>
+  );
 }
 
 export function ContactCard({customer}) {
   const name = getCustomerName(customer);
   const contactLines = listContactLines(customer);
+  const isCompact = useIsCompact();
+  const badge = <CustomerStatusBadge customer={customer} />;
 
   return (
     <Card style={styles.card}>
       <View style={styles.identity}>
         <Avatar name={name} size={52} />
-        <View style={styles.names}>
+        <View style={styles.fill}>
           <Text role="heading" variant="heading">
             {name}
           </Text>
@@ -51,19 +73,17 @@ export function ContactCard({customer}) {
             <Text selectable variant="caption" color="textSecondary">
               {formatTaxId(customer.taxId ?? '')}
             </Text>
-            <CustomerStatusBadge customer={customer} />
+            {isCompact && badge}
           </View>
         </View>
+        {!isCompact && badge}
       </View>
       {contactLines.length > 0 && (
-        <Text
-          selectable
-          variant="caption"
-          color="textSecondary"
-          style={styles.contactLines}
-        >
-          {contactLines.join('\n')}
-        </Text>
+        <View style={styles.contactLines}>
+          {contactLines.map(line => (
+            <ContactLine key={line.icon} {...line} />
+          ))}
+        </View>
       )}
       <ContactButtons phone={customer.phone} email={customer.email} />
     </Card>
@@ -73,13 +93,13 @@ export function ContactCard({customer}) {
 const styles = StyleSheet.create({
   card: {gap: spacing.md},
   identity: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-  names: {flex: 1},
+  fill: {flex: 1},
   registration: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.xs,
+    columnGap: spacing.sm,
   },
-  contactLines: {lineHeight: 20},
+  contactLines: {gap: 6},
+  contactLine: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
 });

@@ -47,7 +47,7 @@ const RejectionNotice = observer(function RejectionNotice({customer}) {
   const lines = [
     getRejectionMessage(customer),
     ...(changeLines.length > 0
-      ? [t('notice.yourVersion'), ...changeLines]
+      ? ['', t('notice.yourVersion'), ...changeLines]
       : []),
   ];
   const dismissAction = {

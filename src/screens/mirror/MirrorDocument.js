@@ -20,7 +20,9 @@ function Banner({mirror}) {
 
   return (
     <View style={[styles.row, styles.banner]}>
-      <CompanyLogo size={36} />
+      <View style={styles.logoPlate}>
+        <CompanyLogo size={34} />
+      </View>
       <PrintedText variant="bodyStrong" color="onPrimary" style={styles.fill}>
         {mirror.companyName}
       </PrintedText>
@@ -192,6 +194,12 @@ const createStyles = ({colors}) =>
     },
     paper: {backgroundColor: colors.card},
     banner: {padding: spacing.lg, backgroundColor: colors.primary},
+    // Keeps a logo in the brand colour apart from the banner.
+    logoPlate: {
+      padding: 2,
+      borderRadius: 11,
+      backgroundColor: colors.logoBackground,
+    },
     notice: {paddingHorizontal: spacing.lg, paddingVertical: spacing.sm},
     body: {gap: spacing.md, padding: spacing.lg},
     row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},

@@ -66,7 +66,7 @@ const createStyles = ({colors}) =>
     frame: {
       alignItems: 'center',
       paddingHorizontal: spacing.md,
-      paddingVertical: spacing.sm,
+      paddingBottom: spacing.sm,
       backgroundColor: colors.background,
     },
     bar: {

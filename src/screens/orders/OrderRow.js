@@ -57,7 +57,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    marginTop: 2,
+    minHeight: 24,
+    marginTop: spacing.xs,
   },
   number: {flexShrink: 1},
 });

@@ -63,7 +63,7 @@ export function TotalRow({label, total}) {
 }
 
 const styles = StyleSheet.create({
-  breakdown: {gap: spacing.xs},
+  breakdown: {gap: 2},
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
   label: {flex: 1},
 });

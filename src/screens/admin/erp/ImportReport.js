@@ -40,7 +40,7 @@ function FeedRow({report}) {
       title={title}
       subtitle={changes.join(' · ')}
       trailing={
-        <Text color="textSecondary" isTabular>
+        <Text variant="bodyStrong" isTabular>
           {formatQuantity(report.recordCount)}
         </Text>
       }

@@ -48,6 +48,7 @@ function NoOrders({filters, onChangeFilters}) {
   const {t} = useTranslation('admin');
   const clearAction = {
     label: t('common:clearFilters'),
+    variant: 'tinted',
     onPress: () => onChangeFilters({...filters, seller: null, status: null}),
   };
   const isFiltered = Boolean(filters.seller || filters.status);

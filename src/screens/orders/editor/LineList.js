@@ -143,7 +143,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     columnGap: spacing.lg,
-    paddingVertical: spacing.xs,
   },
   addButtons: {gap: spacing.sm, paddingVertical: spacing.md},
 });
