@@ -8,6 +8,8 @@ const TEXT_CONTRAST = 4.5;
 // Below this contrast with white, a fill is light enough to take dark text.
 const LIGHT_FILL_CONTRAST = 3.3;
 const LIGHTNESS_STEP = 0.01;
+// Multiplies the opacity of a light brand colour's tints, which would be invisible.
+const LIGHT_FILL_TINT_FACTOR = 2.2;
 const SCHEME_SETTINGS = {
   light: {fillContrast: 1.4, tintOpacity: 0.09, mutedOpacity: 0.2},
   dark: {fillContrast: 2, tintOpacity: 0.22, mutedOpacity: 0.42},
@@ -60,7 +62,13 @@ export function createTheme({
     SCHEME_SETTINGS[colorScheme];
   const primary = deriveFill(primaryColor, colors.card, fillContrast);
   const secondary = deriveFill(secondaryColor, colors.card, fillContrast);
-  const primaryTint = blendColors(primary.fill, colors.card, tintOpacity);
+  const tintFactor =
+    colorScheme === 'light' && primary.text === INK
+      ? LIGHT_FILL_TINT_FACTOR
+      : 1;
+  const createTint = opacity =>
+    blendColors(primary.fill, colors.card, opacity * tintFactor);
+  const primaryTint = createTint(tintOpacity);
   const primaryText = [primaryTint, colors.input].reduce(
     (color, background) => ensureContrast(color, background, TEXT_CONTRAST),
     primary.fill,
@@ -77,7 +85,7 @@ export function createTheme({
       onPrimary: primary.text,
       primaryText,
       primaryTint,
-      primaryMuted: blendColors(primary.fill, colors.card, mutedOpacity),
+      primaryMuted: createTint(mutedOpacity),
       secondary: secondary.fill,
       onSecondary: secondary.text,
       success: tones.success.text,

@@ -49,6 +49,7 @@ export const PALETTES = {
       inverse: INK,
     },
     tones: {
+      info: {text: '#1652F0', tint: '#EAEFFE'},
       success: {text: '#0B7A43', tint: '#E3F7EC'},
       warning: {text: '#935700', tint: '#FFF3DC'},
       error: {text: '#C9271E', tint: '#FFE9E7'},
@@ -69,6 +70,7 @@ export const PALETTES = {
       inverse: '#39415C',
     },
     tones: {
+      info: {text: '#9DB8FF', tint: '#1A2B5A'},
       success: {text: '#6FDDA2', tint: '#143325'},
       warning: {text: '#FFC566', tint: '#3A2C10'},
       error: {text: '#FF968F', tint: '#411C1B'},

@@ -13,7 +13,7 @@ export const admin = {
     limits_zero: 'Sem tabela de preço',
     limits_one: '{{count}} tabela · até {{maxDiscount}}',
     limits_other: '{{count}} tabelas · até {{maxDiscount}}',
-    neverSynced: 'Ainda não sincronizou',
+    neverSynced: 'Não sincronizou',
     invitedAt: 'Enviado: {{time}}',
     status: {
       active: 'Ativo',
@@ -112,7 +112,7 @@ export const admin = {
     },
     allSellers: 'Toda a equipe',
     status: 'Situação',
-    anyStatus: 'Qualquer situação',
+    anyStatus: 'Todas as situações',
     sold: 'Vendido',
     bestDay: 'Melhor dia',
     perDay: 'Por dia',

@@ -56,7 +56,7 @@ export const common = {
     decrease: 'Diminuir {{name}}',
   },
   offline: {
-    banner_zero: 'Sem conexão. Você pode continuar trabalhando.',
+    banner_zero: 'Sem conexão. Pode continuar.',
     banner_one: 'Sem conexão. {{count}} envio pendente.',
     banner_other: 'Sem conexão. {{count}} envios pendentes.',
     syncLater: 'Você está sem conexão. O Mascate sincroniza ao reconectar.',

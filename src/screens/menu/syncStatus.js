@@ -1,5 +1,5 @@
 export const SYNC_STATUS_APPEARANCE = {
-  syncing: {icon: 'sync', tone: 'primary'},
+  syncing: {icon: 'sync', tone: 'info'},
   pending: {icon: 'sync', tone: 'warning'},
   offline: {icon: 'offline', tone: 'neutral'},
   failed: {icon: 'danger', tone: 'error'},

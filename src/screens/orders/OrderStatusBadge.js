@@ -4,7 +4,7 @@ import {Badge} from '../../components';
 const STATUS_TONES = {
   draft: 'neutral',
   submitted: 'warning',
-  received: 'primary',
+  received: 'info',
   invoiced: 'success',
   cancelled: 'neutral',
   rejected: 'error',

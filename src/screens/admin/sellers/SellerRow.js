@@ -6,7 +6,7 @@ import {spacing} from '../../../theme';
 
 const STATUS_TONES = {
   active: 'success',
-  invited: 'primary',
+  invited: 'info',
   invitationExpired: 'warning',
   invitationUndelivered: 'error',
   removed: 'neutral',
