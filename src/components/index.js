@@ -29,6 +29,10 @@ export {Notice} from './Notice/Notice';
 export {OfflineBanner} from './OfflineBanner/OfflineBanner';
 export {PickerField} from './PickerField/PickerField';
 export {ProgressBar} from './ProgressBar/ProgressBar';
+export {
+  QuantityScope,
+  useHasUnfinishedQuantity,
+} from './QuantityStepper/QuantityScope';
 export {QuantityStepper} from './QuantityStepper/QuantityStepper';
 export {SalesCard} from './SalesCard/SalesCard';
 export {listContentStyle, Screen} from './Screen/Screen';

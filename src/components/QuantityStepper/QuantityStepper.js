@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, TextInput, View} from 'react-native';
 import {MAX_QUANTITY} from '../../domain/limits';
@@ -8,23 +8,17 @@ import {useFormatters} from '../../hooks/useFormatters';
 import {fonts, radius, sizes, typography, useThemedStyles} from '../../theme';
 import {ErrorText} from '../ErrorText/ErrorText';
 import {IconButton} from '../IconButton/IconButton';
+import {useReportUnfinishedQuantity} from './QuantityScope';
 
 const CHARACTER_WIDTH = 10;
 
 /**
  * `value` is a decimal string. A typed quantity is reported as it is typed,
- * because pressing a button does not blur a field. While the text is invalid
- * the quantity from before the edit applies. A typed zero waits for the blur,
- * since it may be the start of "0.5".
+ * because pressing a button does not blur a field. Invalid text stays in the
+ * field, while the quantity from before the edit applies. A typed zero waits for
+ * the blur, since it may be the start of "0.5". See also QuantityScope.
  */
-export function QuantityStepper({
-  value,
-  onChange,
-  name,
-  canRemove = true,
-  onValidityChange,
-  ...inputProps
-}) {
+export function QuantityStepper({value, onChange, name, canRemove = true}) {
   const {t} = useTranslation();
   const styles = useThemedStyles(createStyles);
   const {decimalSeparator, formatDecimalInput} = useFormatters();
@@ -34,34 +28,38 @@ export function QuantityStepper({
     ? Big(value).minus(1).toFixed()
     : '0';
   const incrementedValue = Big(value).plus(1).toFixed();
+  const hasError = Boolean(edit?.error) && edit.error !== 'empty';
+
+  useReportUnfinishedQuantity(edit?.isUsable === false);
+
+  useEffect(() => {
+    // A quantity that was set elsewhere, or could not be saved, replaces the text.
+    setEdit(current => (current?.appliedValue === value ? current : null));
+  }, [value]);
 
   function handleChangeText(newText) {
     const initialValue = edit?.initialValue ?? value;
     const result = parseQuantityInput(newText, decimalSeparator);
     const isUsable = !result.error && result.value !== '0';
-    setEdit({text: newText, initialValue, ...result});
-    onValidityChange?.(isUsable);
-    onChange(isUsable ? result.value : initialValue);
-  }
-
-  function endEdit() {
-    setEdit(null);
-    onValidityChange?.(true);
+    const appliedValue = isUsable ? result.value : initialValue;
+    setEdit({...result, text: newText, isUsable, initialValue, appliedValue});
+    onChange(appliedValue);
   }
 
   function handleBlur() {
-    endEdit();
+    if (!hasError) {
+      setEdit(null);
+    }
     if (edit?.value === '0' && canRemove) {
       onChange('0');
     }
   }
 
   function stepTo(newValue) {
-    endEdit();
+    setEdit(null);
     onChange(newValue);
   }
 
-  const hasError = Boolean(edit?.error) && edit.error !== 'empty';
   return (
     <View style={styles.container}>
       <View style={[styles.stepper, hasError && styles.invalidStepper]}>
@@ -88,7 +86,6 @@ export function QuantityStepper({
             styles.input,
             {width: (Math.max(text.length, 2) + 1) * CHARACTER_WIDTH},
           ]}
-          {...inputProps}
         />
         <IconButton
           icon="add"

@@ -67,6 +67,7 @@ export const orders = {
     edit: 'Edit {{name}}',
     remove: 'Remove {{name}}',
     removed: '{{name}} removed',
+    severalRemoved: '{{lineCount}} items removed',
     listPrice: 'List {{price}}',
     lastPaid: 'last paid {{price}}',
     discountOff: '{{pct}} off',

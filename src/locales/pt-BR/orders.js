@@ -66,6 +66,7 @@ export const orders = {
     edit: 'Editar {{name}}',
     remove: 'Remover {{name}}',
     removed: 'Item removido: {{name}}',
+    severalRemoved: '{{lineCount}} itens removidos',
     listPrice: 'Tabela {{price}}',
     lastPaid: 'última compra {{price}}',
     discountOff: '{{pct}} de desconto',

@@ -28,13 +28,22 @@ export function useOrderActions() {
   }
 
   async function openNewDraft(createDraft) {
-    // A double tap must not create two drafts.
-    if (isCreatingDraft.current) {
+    // The second tap of a double tap arrives during the write or the transition.
+    if (isCreatingDraft.current || !navigation.isFocused()) {
       return;
     }
     isCreatingDraft.current = true;
     await createDraft().then(showNewDraft, showError);
     isCreatingDraft.current = false;
+  }
+
+  function openOrder({id: orderId, status}) {
+    if (navigation.isFocused()) {
+      navigation.push(
+        status === 'draft' ? ROUTES.orderEditor : ROUTES.orderDetail,
+        {orderId},
+      );
+    }
   }
 
   return {
@@ -44,10 +53,6 @@ export function useOrderActions() {
         drafts.repeatOrder(await orders.loadOrder(orderId)),
       ),
     fixOrder: order => openNewDraft(() => drafts.copyRejectedOrder(order)),
-    openOrder: ({id: orderId, status}) =>
-      navigation.push(
-        status === 'draft' ? ROUTES.orderEditor : ROUTES.orderDetail,
-        {orderId},
-      ),
+    openOrder,
   };
 }

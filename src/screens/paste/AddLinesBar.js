@@ -2,7 +2,13 @@ import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {BottomBar, Button, Text, useConfirm} from '../../components';
+import {
+  BottomBar,
+  Button,
+  Text,
+  useConfirm,
+  useHasUnfinishedQuantity,
+} from '../../components';
 import {useErrorToast} from '../../hooks/useErrorToast';
 import {spacing} from '../../theme';
 
@@ -18,6 +24,7 @@ export const AddLinesBar = observer(function AddLinesBar({
   const {t} = useTranslation('paste');
   const confirm = useConfirm();
   const showError = useErrorToast();
+  const hasUnfinishedQuantity = useHasUnfinishedQuantity();
   const [isAdding, setIsAdding] = useState(false);
   const requests = lines.filter(({status}) => status !== 'conversation');
   const entries = requests
@@ -25,6 +32,15 @@ export const AddLinesBar = observer(function AddLinesBar({
     .map(line => line.selection);
   const undecidedCount = requests.filter(isUndecided).length;
   const omittedCount = requests.length - entries.length;
+
+  function describeStatus() {
+    if (hasUnfinishedQuantity) {
+      return t('common:quantity.unfinished');
+    }
+    return undecidedCount > 0
+      ? t('undecided.status', {count: undecidedCount})
+      : t('omitted', {count: omittedCount});
+  }
 
   function confirmOmission() {
     return confirm({
@@ -59,18 +75,18 @@ export const AddLinesBar = observer(function AddLinesBar({
         </Text>
         <Text
           variant="captionStrong"
-          color={omittedCount > 0 ? 'warning' : 'success'}
+          color={
+            omittedCount > 0 || hasUnfinishedQuantity ? 'warning' : 'success'
+          }
         >
-          {undecidedCount > 0
-            ? t('undecided.status', {count: undecidedCount})
-            : t('omitted', {count: omittedCount})}
+          {describeStatus()}
         </Text>
       </View>
       <Button
         icon="cart"
         iconVariant="Bold"
         label={t('addItems', {count: entries.length})}
-        disabled={entries.length === 0}
+        disabled={entries.length === 0 || hasUnfinishedQuantity}
         isLoading={isAdding}
         onPress={addEntries}
       />

@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {
   openCatalog,
   pressButton,
@@ -28,6 +28,17 @@ describe('the review', () => {
     const {user} = await pasteMessage('Hi!\n10 honey');
 
     expect(await addLines(user, HONEY)).toHaveDisplayValue('10');
+  });
+
+  it('does not add lines while a quantity is invalid', async () => {
+    await pasteMessage('10 honey');
+
+    fireEvent.changeText(
+      await screen.findByLabelText(`Quantity of ${HONEY}`),
+      '1,500',
+    );
+
+    expect(screen.getByRole('button', {name: 'Add 1 item'})).toBeDisabled();
   });
 
   it('keeps greetings and unmatched lines visible', async () => {

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {Header, Screen} from '../../components';
+import {Header, QuantityScope, Screen} from '../../components';
 import {useUnsavedChangesGuard} from '../../hooks/useUnsavedChangesGuard';
 import {ROUTES} from '../../navigation/routes';
 import {AddLinesBar} from './AddLinesBar';
@@ -37,19 +37,21 @@ export function PastedOrder({editor, purchases, clipboardText}) {
     );
   }
   return (
-    <Screen
-      isScrollable={false}
-      header={
-        <Header
-          title={t('title')}
-          action={{label: t('common:edit'), onPress: editMessage}}
-        />
-      }
-      footer={
-        <AddLinesBar editor={editor} lines={lines} onAdded={openEditor} />
-      }
-    >
-      <ReviewList editor={editor} lines={lines} onLineChange={updateLine} />
-    </Screen>
+    <QuantityScope>
+      <Screen
+        isScrollable={false}
+        header={
+          <Header
+            title={t('title')}
+            action={{label: t('common:edit'), onPress: editMessage}}
+          />
+        }
+        footer={
+          <AddLinesBar editor={editor} lines={lines} onAdded={openEditor} />
+        }
+      >
+        <ReviewList editor={editor} lines={lines} onLineChange={updateLine} />
+      </Screen>
+    </QuantityScope>
   );
 }

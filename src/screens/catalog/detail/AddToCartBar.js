@@ -1,7 +1,13 @@
 import {useNavigation, useRoute} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
-import {BottomBar, Button, Sheet, Text} from '../../../components';
+import {
+  BottomBar,
+  Button,
+  QuantityScope,
+  Sheet,
+  Text,
+} from '../../../components';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useStores} from '../../../hooks/useStores';
 import {ROUTES} from '../../../navigation/routes';
@@ -65,13 +71,15 @@ export const AddToCartBar = observer(function AddToCartBar({
       )}
       {editor?.isReady && price && (
         <Sheet isVisible={askQuantity} onClose={() => setAskQuantity(false)}>
-          <QuantityForm
-            item={catalog.getItem(item.id)}
-            editor={editor}
-            listUnitPrice={price.unitPrice}
-            lastQuantity={lastQuantity}
-            onSaved={() => setAskQuantity(false)}
-          />
+          <QuantityScope>
+            <QuantityForm
+              item={catalog.getItem(item.id)}
+              editor={editor}
+              listUnitPrice={price.unitPrice}
+              lastQuantity={lastQuantity}
+              onSaved={() => setAskQuantity(false)}
+            />
+          </QuantityScope>
         </Sheet>
       )}
     </BottomBar>

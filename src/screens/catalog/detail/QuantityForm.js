@@ -2,7 +2,13 @@ import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Button, Notice, QuantityStepper, Text} from '../../../components';
+import {
+  Button,
+  Notice,
+  QuantityStepper,
+  Text,
+  useHasUnfinishedQuantity,
+} from '../../../components';
 import {mayExceedStock} from '../../../domain/orderRules';
 import {calculateLineTotal} from '../../../domain/pricing';
 import {useFormatters} from '../../../hooks/useFormatters';
@@ -26,7 +32,7 @@ export const QuantityForm = observer(function QuantityForm({
   const [quantity, setQuantity] = useState(
     line?.quantity ?? lastQuantity ?? '1',
   );
-  const [isValid, setIsValid] = useState(true);
+  const hasUnfinishedQuantity = useHasUnfinishedQuantity();
   const [error, setError] = useState(null);
   const stock = catalog.getStock(item.id);
   const lineTotal = calculateLineTotal({
@@ -58,7 +64,6 @@ export const QuantityForm = observer(function QuantityForm({
           value={quantity}
           canRemove={false}
           onChange={setQuantity}
-          onValidityChange={setIsValid}
         />
       </View>
       {mayExceedStock(quantity, stock) && (
@@ -81,7 +86,7 @@ export const QuantityForm = observer(function QuantityForm({
       </View>
       <Button
         label={t(line ? 'saveQuantity' : 'addToOrder')}
-        disabled={!isValid}
+        disabled={hasUnfinishedQuantity}
         onPress={() =>
           editor.setItemQuantity(item, quantity).then(onSaved, setError)
         }

@@ -9,6 +9,7 @@ import {useFormatters} from '../../../hooks/useFormatters';
 import {useRuleMessage} from '../../../hooks/useRuleMessage';
 import {useStores} from '../../../hooks/useStores';
 import {ROUTES} from '../../../navigation/routes';
+import {useLineRemoval} from './useLineActions';
 
 const CustomerNotice = observer(function CustomerNotice({editor}) {
   const {t} = useTranslation('orders');
@@ -79,7 +80,7 @@ const PriceTableNotice = observer(function PriceTableNotice({editor}) {
 export const DraftNotices = observer(function DraftNotices({editor}) {
   const {t} = useTranslation('orders');
   const {formatMoney} = useFormatters();
-  const showError = useErrorToast();
+  const removeLines = useLineRemoval(editor);
   const {unavailableItemIds, changedPriceCount, amountOverCredit} = editor;
 
   return (
@@ -94,8 +95,7 @@ export const DraftNotices = observer(function DraftNotices({editor}) {
           })}
           action={{
             label: t('common:remove'),
-            onPress: () =>
-              editor.removeLines(unavailableItemIds).catch(showError),
+            onPress: () => removeLines(unavailableItemIds),
           }}
         />
       )}

@@ -8,7 +8,7 @@ import {
   Text,
 } from '../../../components';
 import {setLineDiscount, setLineUnitPrice} from '../../../domain/orderLine';
-import {findLineViolation, mayExceedStock} from '../../../domain/orderRules';
+import {mayExceedStock} from '../../../domain/orderRules';
 import {useErrorToast} from '../../../hooks/useErrorToast';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useStores} from '../../../hooks/useStores';
@@ -70,7 +70,7 @@ export const LineRow = observer(function LineRow({editor, itemId, onEdit}) {
     return null;
   }
   const stock = catalog.getStock(itemId);
-  const violation = findLineViolation(line, editor.ruleContext);
+  const violation = editor.findLineViolation(line);
   const saveLine = fixedLine => editor.saveLine(fixedLine).catch(showError);
 
   return (
@@ -130,7 +130,7 @@ export const LineRow = observer(function LineRow({editor, itemId, onEdit}) {
 });
 
 const styles = StyleSheet.create({
-  container: {gap: spacing.xs, paddingVertical: spacing.md},
+  container: {gap: spacing.xs, paddingVertical: 10},
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

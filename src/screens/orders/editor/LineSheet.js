@@ -7,12 +7,13 @@ import {
   IconButton,
   ListRow,
   Notice,
+  QuantityScope,
   QuantityStepper,
   Sheet,
   Text,
   TextField,
+  useHasUnfinishedQuantity,
 } from '../../../components';
-import {findLineViolation} from '../../../domain/orderRules';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useLoad} from '../../../hooks/useLoad';
 import {useRuleMessage} from '../../../hooks/useRuleMessage';
@@ -88,13 +89,14 @@ const LineForm = observer(function LineForm({editor, line, onClose}) {
   const getRuleMessage = useRuleMessage();
   const {removeLine} = useLineActions(editor, line);
   const form = useLineForm(editor, line);
+  const hasUnfinishedQuantity = useHasUnfinishedQuantity();
   const {maxDiscountPct} = editor.ruleContext.user;
   const unitPriceError = form.errors.unitPrice?.message;
   const discountError = form.errors.discountPct?.message;
   const isDiscountRefused = discountError === 'too_large';
   const violation = isDiscountRefused
     ? {code: 'discount_above_limit', params: {maxDiscountPct}}
-    : findLineViolation(line, editor.ruleContext);
+    : editor.findLineViolation(line);
 
   function removeAndClose() {
     onClose();
@@ -106,7 +108,11 @@ const LineForm = observer(function LineForm({editor, line, onClose}) {
       isVisible
       onClose={onClose}
       footer={
-        <Button label={t('common:done')} onPress={form.handleSubmit(onClose)} />
+        <Button
+          label={t('common:done')}
+          disabled={hasUnfinishedQuantity}
+          onPress={form.handleSubmit(onClose)}
+        />
       }
     >
       <LineHeading
@@ -171,7 +177,9 @@ export const LineSheet = observer(function LineSheet({
   const line = editor.getLine(itemId);
 
   return line ? (
-    <LineForm editor={editor} line={line} onClose={onClose} />
+    <QuantityScope>
+      <LineForm editor={editor} line={line} onClose={onClose} />
+    </QuantityScope>
   ) : null;
 });
 

@@ -27,6 +27,8 @@ export const NotesField = observer(function NotesField({editor}) {
       isLabelHidden
       placeholder={t('notes')}
       multiline
+      // iOS scrolls the list to a focused multiline field only if the field does not scroll.
+      scrollEnabled={false}
       value={notes}
       onChangeText={saveNotes}
       error={error ? getRuleMessage(error) : undefined}

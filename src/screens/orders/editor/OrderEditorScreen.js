@@ -1,7 +1,8 @@
+import {useIsFocused} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {useCallback, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Header, Screen, useConfirm} from '../../../components';
+import {Header, QuantityScope, Screen, useConfirm} from '../../../components';
 import {useErrorToast} from '../../../hooks/useErrorToast';
 import {useLoad} from '../../../hooks/useLoad';
 import {useStores} from '../../../hooks/useStores';
@@ -21,15 +22,20 @@ export const OrderEditorScreen = observer(function OrderEditorScreen({
   const showError = useErrorToast();
   const editor = drafts.getEditor(orderId);
   const {isSubmitted} = editor;
+  const isFocused = useIsFocused();
+  // The catalog adds to the active order, which may have changed since the last focus.
   const loadState = useLoad(
-    useCallback(() => drafts.openDraft(orderId), [drafts, orderId]),
+    useCallback(
+      () => (isFocused ? drafts.openDraft(orderId) : editor.load()),
+      [drafts, editor, orderId, isFocused],
+    ),
   );
 
   useEffect(() => {
-    if (isSubmitted) {
+    if (isSubmitted && isFocused) {
       navigation.replace(ROUTES.orderDetail, {orderId});
     }
-  }, [isSubmitted, navigation, orderId]);
+  }, [isSubmitted, isFocused, navigation, orderId]);
 
   async function discardDraft() {
     const isConfirmed = await confirm({
@@ -58,21 +64,23 @@ export const OrderEditorScreen = observer(function OrderEditorScreen({
     );
   }
   return (
-    <Screen
-      isScrollable={false}
-      header={
-        <Header
-          title={t('newOrder')}
-          action={{
-            label: t('common:discard'),
-            onPress: discardDraft,
-            isDestructive: true,
-          }}
-        />
-      }
-      footer={<SubmitBar editor={editor} />}
-    >
-      <LineList editor={editor} />
-    </Screen>
+    <QuantityScope>
+      <Screen
+        isScrollable={false}
+        header={
+          <Header
+            title={t('newOrder')}
+            action={{
+              label: t('common:discard'),
+              onPress: discardDraft,
+              isDestructive: true,
+            }}
+          />
+        }
+        footer={<SubmitBar editor={editor} />}
+      >
+        <LineList editor={editor} />
+      </Screen>
+    </QuantityScope>
   );
 });

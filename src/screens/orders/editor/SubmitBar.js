@@ -11,13 +11,13 @@ import {
   ProgressBar,
   showToast,
   Text,
+  useHasUnfinishedQuantity,
 } from '../../../components';
 import {findNextTarget} from '../../../domain/pricing';
 import {useErrorToast} from '../../../hooks/useErrorToast';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useRuleMessage} from '../../../hooks/useRuleMessage';
 import {useStores} from '../../../hooks/useStores';
-import {spacing} from '../../../theme';
 import {TotalRow, TotalsBreakdown} from '../OrderTotals';
 import {useIsShortScreen} from './useIsShortScreen';
 
@@ -47,11 +47,7 @@ function TargetProgress({target}) {
   return (
     <View style={styles.target}>
       <Text variant="captionStrong">{label}</Text>
-      <ProgressBar
-        fraction={target.fraction}
-        label={label}
-        tone={isMinimum ? 'warning' : undefined}
-      />
+      <ProgressBar fraction={target.fraction} label={label} />
     </View>
   );
 }
@@ -64,17 +60,24 @@ export const SubmitBar = observer(function SubmitBar({editor}) {
   const showError = useErrorToast();
   const isShortScreen = useIsShortScreen();
   const isKeyboardVisible = useIsKeyboardVisible();
+  const hasUnfinishedQuantity = useHasUnfinishedQuantity();
   const {order, violation} = editor;
   if (!order) {
     return null;
   }
   const hasLines = order.lines.length > 0;
   const target = hasLines && findNextTarget(order, editor.policy);
+  const disabledReason = hasUnfinishedQuantity
+    ? t('common:quantity.unfinished')
+    : violation && getRuleMessage(violation);
 
   function saveDraft() {
     drafts.closeDraft(order.id).then(() => {
       showToast({message: t('editor.draftSaved')});
-      navigation.goBack();
+      // After a double tap, the editor has already been left.
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
     }, showError);
   }
 
@@ -96,9 +99,9 @@ export const SubmitBar = observer(function SubmitBar({editor}) {
       {target && <TargetProgress target={target} />}
       {hasLines && !isShortScreen && <TotalsBreakdown order={order} />}
       <TotalRow label={t('totals.total')} total={order.total} />
-      {violation && (
+      {disabledReason && (
         <ErrorText
-          message={getRuleMessage(violation)}
+          message={disabledReason}
           variant="captionStrong"
           color={hasLines ? 'error' : 'textSecondary'}
         />
@@ -111,7 +114,7 @@ export const SubmitBar = observer(function SubmitBar({editor}) {
         />
         <Button
           label={t('editor.submit')}
-          disabled={violation !== null}
+          disabled={disabledReason !== null}
           isLoading={editor.isSubmitting}
           onPress={() => editor.submit().catch(showError)}
         />
@@ -120,4 +123,4 @@ export const SubmitBar = observer(function SubmitBar({editor}) {
   );
 });
 
-const styles = StyleSheet.create({target: {gap: 6, marginBottom: spacing.xs}});
+const styles = StyleSheet.create({target: {gap: 6}});

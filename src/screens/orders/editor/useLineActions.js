@@ -3,28 +3,37 @@ import {showToast} from '../../../components';
 import {setLineQuantity} from '../../../domain/orderLine';
 import {useErrorToast} from '../../../hooks/useErrorToast';
 
-export function useLineActions(editor, line) {
+/** Returns a function that removes the lines of `itemIds` and offers Undo. */
+export function useLineRemoval(editor) {
   const {t} = useTranslation('orders');
   const showError = useErrorToast();
 
-  function removeLine() {
-    const index = editor.itemIds.indexOf(line.itemId);
-    const undoAction = {
-      label: t('common:undo'),
-      onPress: () => editor.saveLine(line, index).catch(showError),
+  return function removeLines(itemIds) {
+    const removals = editor.order.lines
+      .map((line, index) => ({line, index}))
+      .filter(({line}) => itemIds.includes(line.itemId));
+    if (removals.length === 0) {
+      return;
+    }
+    const toast = {
+      tone: 'neutral',
+      message:
+        removals.length === 1
+          ? t('line.removed', {name: removals[0].line.itemName})
+          : t('line.severalRemoved', {lineCount: removals.length}),
+      action: {
+        label: t('common:undo'),
+        onPress: () => editor.restoreLines(removals).catch(showError),
+      },
     };
-    editor
-      .removeLines([line.itemId])
-      .then(
-        () =>
-          showToast({
-            tone: 'neutral',
-            message: t('line.removed', {name: line.itemName}),
-            action: undoAction,
-          }),
-        showError,
-      );
-  }
+    editor.removeLines(itemIds).then(() => showToast(toast), showError);
+  };
+}
+
+export function useLineActions(editor, line) {
+  const showError = useErrorToast();
+  const removeLines = useLineRemoval(editor);
+  const removeLine = () => removeLines([line.itemId]);
 
   function changeQuantity(quantity) {
     if (quantity === '0') {

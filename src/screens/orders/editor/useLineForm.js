@@ -2,6 +2,7 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {
+  applyListPrice,
   setLineDiscount,
   setLineQuantity,
   setLineUnitPrice,
@@ -17,15 +18,18 @@ import {useStores} from '../../../hooks/useStores';
 export function useLineForm(editor, line) {
   const {session} = useStores();
   const {formatAmountInput, formatDecimalInput} = useFormatters();
-  const [initialLine] = useState(line);
+  const [openedLine] = useState(line);
+  // A sync may change the list price while the form is open.
+  const initialLine = applyListPrice(openedLine, line.listUnitPrice);
   const [saveError, setSaveError] = useState(null);
   const schema = createOrderLineSchema(session.user);
   const form = useForm({
     resolver: zodResolver(schema),
-    defaultValues: {
-      unitPrice: formatAmountInput(line.unitPrice),
-      discountPct: formatDecimalInput(line.discountPct),
+    values: {
+      unitPrice: formatAmountInput(initialLine.unitPrice),
+      discountPct: formatDecimalInput(initialLine.discountPct),
     },
+    resetOptions: {keepDirtyValues: true, keepErrors: true},
   });
 
   function getFieldValue(name) {
@@ -50,7 +54,7 @@ export function useLineForm(editor, line) {
   }
 
   function setFieldText(name, text) {
-    form.setValue(name, text, {shouldValidate: true});
+    form.setValue(name, text, {shouldDirty: true, shouldValidate: true});
     saveLine(line.quantity);
   }
 
