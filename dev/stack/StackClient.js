@@ -23,11 +23,13 @@ export class StackClient {
 
   /** Runs the operator's command line and resolves to its output. */
   async runCli(args) {
-    const {stdout} = await execa(
-      path.join(this.binDirectory, 'mascate'),
-      args,
-      {env: this.environment},
+    // `poetry -C server install` writes a shebang that is relative to server/.
+    const [python, script] = ['python', 'mascate'].map(name =>
+      path.join(this.binDirectory, name),
     );
+    const {stdout} = await execa(python, [script, ...args], {
+      env: this.environment,
+    });
     return stdout;
   }
 
