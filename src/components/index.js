@@ -25,6 +25,7 @@ export {IconTile} from './IconTile/IconTile';
 export {ListRow} from './ListRow/ListRow';
 export {LoadingState} from './LoadingState/LoadingState';
 export {MenuRow} from './MenuRow/MenuRow';
+export {NoResultsState} from './NoResultsState/NoResultsState';
 export {Notice} from './Notice/Notice';
 export {OfflineBanner} from './OfflineBanner/OfflineBanner';
 export {PickerField} from './PickerField/PickerField';

@@ -10,9 +10,12 @@ export function filterAllowedPaymentTerms(paymentTerms, policy) {
   return paymentTerms.filter(term => policy.paymentTermIds.includes(term.id));
 }
 
-/** The option with `preferredId`, else the first one, else undefined. */
-export function selectOption(options, preferredId) {
-  return options.find(option => option.id === preferredId) ?? options[0];
+/** The option with the earliest of `preferredIds`, else the first one, else undefined. */
+export function selectOption(options, ...preferredIds) {
+  const preferredOptions = preferredIds.flatMap(id =>
+    options.filter(option => option.id === id),
+  );
+  return preferredOptions[0] ?? options[0];
 }
 
 export function setCustomer(draft, customer) {

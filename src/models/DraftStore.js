@@ -68,6 +68,7 @@ export class DraftStore {
       order => order.customerId === customer.id && isSale(order),
     );
     return this.saveNewDraft(customer, {
+      priceTableIds: [customer.priceTableId],
       paymentTermId: lastSale?.paymentTermId,
     });
   }
@@ -77,7 +78,7 @@ export class DraftStore {
     const customer = await this.loadCustomer(order.customerId);
     assertCanOrder(customer);
     return this.saveNewDraft(customer, {
-      priceTableId: order.priceTableId,
+      priceTableIds: [customer.priceTableId, order.priceTableId],
       paymentTermId: order.paymentTermId,
       lines: order.lines.map(createRepeatedLine),
     });
@@ -92,7 +93,7 @@ export class DraftStore {
     return this.saveNewDraft(
       customer ?? {id: order.customerId, legalName: order.customerName},
       {
-        priceTableId: order.priceTableId,
+        priceTableIds: [order.priceTableId, customer?.priceTableId],
         paymentTermId: order.paymentTermId,
         lines: order.lines.map(copyLine),
         notes: order.notes,
@@ -106,16 +107,18 @@ export class DraftStore {
     return this.stores.customers.getCustomer(customerId);
   }
 
-  async saveNewDraft(customer, {priceTableId, paymentTermId, ...fields}) {
+  /** `priceTableIds` is in order of preference; any usable table comes after them. */
+  async saveNewDraft(customer, {priceTableIds, paymentTermId, ...fields}) {
     const {session, catalog, orders} = this.stores;
     const policy = findCustomerPolicy(customer, catalog.policies);
     const paymentTerms = filterAllowedPaymentTerms(
       catalog.paymentTerms,
       policy,
     );
-    const priceTable =
-      catalog.usablePriceTables.find(({id}) => id === priceTableId) ??
-      selectOption(catalog.usablePriceTables, customer.priceTableId);
+    const priceTable = selectOption(
+      catalog.usablePriceTables,
+      ...priceTableIds,
+    );
     if (!priceTable) {
       throw new RuleError({code: 'no_usable_price_table'});
     }

@@ -231,6 +231,18 @@ describe('copying an order', () => {
     });
   });
 
+  it("repeats an order on the customer's current price table", async () => {
+    const order = await loadLatestOrder('C-001');
+    phone.api.erp.changeCustomer(order.customerId, {
+      priceTableId: getPriceTableId('RETAIL'),
+    });
+    await stores.sync.syncNow();
+
+    const draft = await stores.drafts.repeatOrder(order);
+
+    expect(draft.priceTableName).toBe('Retail');
+  });
+
   it('links the copy of a rejected order to the original', async () => {
     const rejectedOrder = await loadLatestOrder('C-005');
 

@@ -4,13 +4,28 @@ import {findDueCustomers, rankPurchases} from '../domain/purchaseHistory';
 
 const NO_PURCHASES = [];
 
+/** The edits of a draft's lines, which come at every tap, count as no change. */
+function isSameHistory(orders, otherOrders) {
+  return (
+    orders.length === otherOrders.length &&
+    orders.every(({id, status, customerId}, index) => {
+      const other = otherOrders[index];
+      return (
+        id === other.id &&
+        status === other.status &&
+        customerId === other.customerId
+      );
+    })
+  );
+}
+
 /** What customers usually buy, and who is due to reorder. */
 export class PurchaseHistoryStore {
   purchasesByCustomerId = observable.map({}, {deep: false});
 
   constructor(stores) {
     this.stores = stores;
-    makeObservable(this, {dueCustomers: computed});
+    makeObservable(this, {history: computed({equals: isSameHistory})});
   }
 
   getPurchases(customerId) {
@@ -24,12 +39,16 @@ export class PurchaseHistoryStore {
     runInAction(() => this.purchasesByCustomerId.set(customerId, purchases));
   }
 
-  get dueCustomers() {
+  get history() {
+    return this.stores.orders.summaries;
+  }
+
+  getDueCustomers(now) {
     const {orders, customers} = this.stores;
     if (!orders.hasLoadedSummaries || !customers.isLoaded) {
       return [];
     }
-    return findDueCustomers(orders.summaries, new Date()).filter(
+    return findDueCustomers(this.history, now).filter(
       ({customerId}) =>
         !findCustomerViolation(customers.getCustomer(customerId)),
     );

@@ -16,7 +16,7 @@ import {useLoad} from '../../hooks/useLoad';
 import {useStores} from '../../hooks/useStores';
 import {useOrderActions} from '../orders/useOrderActions';
 
-export const DueCustomerList = observer(function DueCustomerList() {
+export const DueCustomerList = observer(function DueCustomerList({now}) {
   const {t} = useTranslation('home');
   const {purchaseHistory} = useStores();
   const {repeatOrder} = useOrderActions();
@@ -34,14 +34,15 @@ export const DueCustomerList = observer(function DueCustomerList() {
       />
     );
   }
-  if (purchaseHistory.dueCustomers.length === 0) {
+  const dueCustomers = purchaseHistory.getDueCustomers(now);
+  if (dueCustomers.length === 0) {
     return null;
   }
   return (
     <>
       <SectionTitle title={t('due.title')} />
       <ExpandableList
-        items={purchaseHistory.dueCustomers}
+        items={dueCustomers}
         renderItem={dueCustomer => (
           <ListRow
             key={dueCustomer.customerId}

@@ -30,7 +30,7 @@ export const HomeScreen = observer(function HomeScreen() {
       )}
       <DailySalesChart title={t('lastSevenDays')} days={sales.days} />
       <AttentionList />
-      <DueCustomerList />
+      <DueCustomerList now={now} />
     </Screen>
   );
 });

@@ -4,6 +4,7 @@ import {
   registerCustomerOffline,
 } from '../../../dev/testing/pendingUploads';
 import {renderApp} from '../../../dev/testing/renderApp';
+import {returnOnNextDay} from '../../../dev/testing/returnOnNextDay';
 
 it('shows today’s total and order count', async () => {
   await renderApp();
@@ -58,6 +59,17 @@ it('lists an upload whose retries ran out', async () => {
   await renderApp({arrange: exhaustCustomerUpload});
 
   expect(await screen.findByText('1 upload did not go out')).toBeVisible();
+});
+
+it('counts the days since the last order again on the next day', async () => {
+  const {services} = await renderApp({
+    arrange: phone => phone.services.connectivity.setOnline(false),
+  });
+  await screen.findByText('Last order 19 days ago');
+
+  await returnOnNextDay(services);
+
+  expect(screen.getByText('Last order 20 days ago')).toBeVisible();
 });
 
 it('repeats the last order of a customer who is due in one press', async () => {

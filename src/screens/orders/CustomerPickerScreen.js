@@ -18,7 +18,7 @@ export function CustomerPickerScreen({navigation, route}) {
     drafts
       .getEditor(orderId)
       .setCustomer(customer)
-      .then(() => navigation.goBack(), showError);
+      .then(() => navigation.popTo(ROUTES.orderEditor, {orderId}), showError);
   }
 
   function openCustomerForm() {

@@ -12,6 +12,7 @@ import {
   ErrorState,
   listContentStyle,
   LoadingState,
+  NoResultsState,
   OfflineBanner,
   Screen,
   SearchField,
@@ -20,6 +21,7 @@ import {
 } from '../../components';
 import {filterOrders, groupOrdersByDay} from '../../domain/orderList';
 import {ORDER_STATUSES} from '../../domain/orderStatus';
+import {useCurrentTime} from '../../hooks/useCurrentTime';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useLoad} from '../../hooks/useLoad';
 import {usePullToSync} from '../../hooks/usePullToSync';
@@ -33,6 +35,7 @@ function OrderList({rows}) {
   const {formatRelativeDay} = useFormatters();
   const {openOrder} = useOrderActions();
   const {onRefresh, isRefreshing} = usePullToSync();
+  const now = useCurrentTime();
 
   const renderRow = ({item: {order, date, isFirst, isLast}}) => (
     <View>
@@ -52,6 +55,7 @@ function OrderList({rows}) {
   return (
     <FlashList
       data={rows}
+      extraData={now}
       renderItem={renderRow}
       keyExtractor={row => row.order.id}
       getItemType={row => (row.isFirst ? 'firstOfDay' : 'order')}
@@ -101,15 +105,10 @@ function FilteredOrders({summaries, status, onStatusChange}) {
       {rows.length > 0 ? (
         <OrderList key={`${status} ${text}`} rows={rows} />
       ) : (
-        <EmptyState
-          icon="search"
+        <NoResultsState
           title={t('list.noResultsTitle')}
           message={t('list.noResultsMessage')}
-          action={{
-            label: t('common:clearFilters'),
-            variant: 'tinted',
-            onPress: clearFilters,
-          }}
+          onClearFilters={clearFilters}
         />
       )}
     </>

@@ -1,5 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {renderApp} from '../../../dev/testing/renderApp';
+import {returnOnNextDay} from '../../../dev/testing/returnOnNextDay';
 
 async function openOrders(options) {
   const app = await renderApp(options);
@@ -29,6 +30,17 @@ it('invites a new seller to start an order', async () => {
   expect(
     await screen.findByText('Start an order from a customer'),
   ).toBeOnTheScreen();
+});
+
+it('stops calling a day Today once it has passed', async () => {
+  const {services} = await openOrders({
+    arrange: phone => phone.services.connectivity.setOnline(false),
+  });
+  await screen.findByText('Today');
+
+  await returnOnNextDay(services);
+
+  expect(screen.queryAllByText('Today')).toHaveLength(0);
 });
 
 it('filters by status', async () => {
