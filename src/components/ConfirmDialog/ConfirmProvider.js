@@ -1,15 +1,11 @@
-import {createContext, useCallback, useContext, useState} from 'react';
+import {createContext, useContext, useEffect, useId, useState} from 'react';
 import {Keyboard} from 'react-native';
 import {ConfirmDialog} from './ConfirmDialog';
 
-const ConfirmContext = createContext(null);
+const SetRequestContext = createContext(null);
 
 export function ConfirmProvider({children}) {
   const [request, setRequest] = useState(null);
-  const confirm = useCallback(dialogProps => {
-    Keyboard.dismiss();
-    return new Promise(resolve => setRequest({dialogProps, resolve}));
-  }, []);
 
   function handleAnswer(isConfirmed) {
     setRequest(null);
@@ -17,16 +13,31 @@ export function ConfirmProvider({children}) {
   }
 
   return (
-    <ConfirmContext value={confirm}>
+    <SetRequestContext value={setRequest}>
       {children}
       {request && (
         <ConfirmDialog {...request.dialogProps} onAnswer={handleAnswer} />
       )}
-    </ConfirmContext>
+    </SetRequestContext>
   );
 }
 
-/** Returns `confirm(dialogProps)`, which resolves to the user's answer. */
+/**
+ * Returns `confirm(dialogProps)`, which resolves to the user's answer. The dialog
+ * closes unanswered if the caller unmounts, as it does when the session ends.
+ */
 export function useConfirm() {
-  return useContext(ConfirmContext);
+  const setRequest = useContext(SetRequestContext);
+  const callerId = useId();
+
+  useEffect(
+    () => () =>
+      setRequest(request => (request?.callerId === callerId ? null : request)),
+    [setRequest, callerId],
+  );
+
+  return function confirm(dialogProps) {
+    Keyboard.dismiss();
+    return new Promise(resolve => setRequest({callerId, dialogProps, resolve}));
+  };
 }
