@@ -1,4 +1,5 @@
-import {configure} from '@testing-library/react-native';
+import '@testing-library/react-native/dont-cleanup-after-each';
+import {cleanupAsync, configure} from '@testing-library/react-native';
 import {setUpTests} from 'react-native-reanimated';
 
 jest.mock(
@@ -8,3 +9,6 @@ jest.mock(
 
 setUpTests();
 configure({asyncUtilTimeout: 20000});
+
+// The automatic cleanup first yields to timers, which update the app outside act().
+afterEach(() => cleanupAsync());

@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {fireEventAsync, screen} from '@testing-library/react-native';
 import {
   openEditor,
   pressButton,
@@ -15,7 +15,7 @@ it.each(['1,500', '0', ''])(
   async text => {
     await openEditor();
 
-    fireEvent.changeText(getQuantityField(), text);
+    await fireEventAsync.changeText(getQuantityField(), text);
 
     expect(screen.getByRole('button', {name: 'Submit'})).toBeDisabled();
     expect(
@@ -35,9 +35,9 @@ it('keeps an invalid quantity and its cause after the field loses focus', async 
 
 it('enables Submit once the quantity is corrected', async () => {
   await openEditor();
-  fireEvent.changeText(getQuantityField(), '1,500');
+  await fireEventAsync.changeText(getQuantityField(), '1,500');
 
-  fireEvent.changeText(getQuantityField(), '70');
+  await fireEventAsync.changeText(getQuantityField(), '70');
 
   await screen.findByLabelText('Total R$700.00');
   expect(screen.getByRole('button', {name: 'Submit'})).toBeEnabled();
@@ -45,7 +45,7 @@ it('enables Submit once the quantity is corrected', async () => {
 
 it("replaces a row's invalid text with the quantity set in the line editor", async () => {
   const {user} = await openEditor();
-  fireEvent.changeText(getQuantityField(), '1,500');
+  await fireEventAsync.changeText(getQuantityField(), '1,500');
   await user.press(screen.getByText(SUGAR));
 
   await pressButton(user, `Increase ${SUGAR}`);
@@ -58,7 +58,7 @@ it('disables Done in the line editor while its quantity is invalid', async () =>
   const {user} = await openEditor();
   await user.press(screen.getByText(SUGAR));
 
-  fireEvent.changeText(getQuantityField(), '1,500');
+  await fireEventAsync.changeText(getQuantityField(), '1,500');
 
   expect(screen.getByRole('button', {name: 'Done'})).toBeDisabled();
 });
