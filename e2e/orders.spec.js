@@ -1,9 +1,16 @@
+import {normalizeTaxId} from '../src/domain/taxId';
 import {getButton} from './support/catalogSteps';
-import {openCustomer} from './support/customerSteps';
+import {
+  openCustomer,
+  registerCustomer,
+  UNUSED_TAX_ID,
+} from './support/customerSteps';
 import {expect, test} from './support/fixtures';
 import {
+  addItems,
   buildOrder,
   getQuantityField,
+  openActiveOrder,
   openLine,
   SUGAR,
 } from './support/orderSteps';
@@ -89,6 +96,43 @@ test('acceptance 7: a subtotal in the 3% tier gets the policy discount', async (
   await expect(getTotal(page, 'Subtotal R$1,200.00')).toBeVisible();
   await expect(getTotal(page, 'Policy discount (3%) −R$36.00')).toBeVisible();
   await expect(getTotal(page, 'Total R$1,164.00')).toBeVisible();
+});
+
+test('an ambiguous quantity stays in its field and blocks Submit', async ({
+  app,
+  page,
+}) => {
+  await buildOrder(app, [[SUGAR, '60']]);
+
+  await getQuantityField(app, SUGAR).fill('1,500');
+  await page.getByRole('textbox', {name: 'Notes'}).click();
+
+  await expect(getQuantityField(app, SUGAR)).toHaveValue('1,500');
+  await expect(getButton(app, 'Submit')).toBeDisabled();
+});
+
+test('an order for a duplicate customer is resent to the existing one', async ({
+  app,
+  page,
+  erp,
+}) => {
+  await app.setAirplaneMode(true);
+  await registerCustomer(app, {legalName: 'Bar do Zé'});
+  await getButton(app, 'Start order').click();
+  await getButton(app, 'Add items').click();
+  await addItems(app, [[SUGAR, '60']]);
+  await openActiveOrder(app);
+  await getButton(app, 'Submit').click();
+  await erp.updateCustomer('C-006', {taxId: normalizeTaxId(UNUSED_TAX_ID)});
+  await erp.runImport();
+  await app.setAirplaneMode(false);
+
+  await getButton(app, 'Fix and resend').click();
+  await getButton(app, 'Use Restaurante Maré').click();
+  await getButton(app, 'Submit').click();
+
+  await expect(page.getByRole('heading', {name: 'Order #10520'})).toBeVisible();
+  expect(await erp.listOrders()).toHaveLength(1);
 });
 
 test('a price change in the ERP reaches an open draft without a tap', async ({
