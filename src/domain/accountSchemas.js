@@ -1,20 +1,12 @@
 import {z} from 'zod';
+import {createParsedField, emailSchema} from './fieldSchemas';
 import {parsePercentInput} from './numberInput';
 
 // Issue messages are codes.
 
 const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 128;
-const MAX_EMAIL_LENGTH = 254;
 const MAX_NAME_LENGTH = 120;
-
-const emailSchema = z
-  .string()
-  .trim()
-  .toLowerCase()
-  .min(1, 'email_required')
-  .max(MAX_EMAIL_LENGTH, 'email_invalid')
-  .pipe(z.email('email_invalid'));
 
 const newPasswordSchema = z
   .string()
@@ -22,12 +14,14 @@ const newPasswordSchema = z
   .refine(text => [...text].length >= MIN_PASSWORD_LENGTH, 'password_too_short')
   .max(MAX_PASSWORD_LENGTH, 'password_too_long');
 
-const percentSchema = z.string().transform((text, validation) => {
-  const {value, error} = parsePercentInput(text);
-  if (error) {
-    validation.addIssue(`percent_${error}`);
-  }
-  return value;
+// The server decides which addresses exist, so the format is barely checked.
+export const signInSchema = z.object({
+  email: z
+    .string()
+    .trim()
+    .min(1, 'email_required')
+    .includes('@', 'email_invalid'),
+  password: z.string().min(1, 'password_required'),
 });
 
 export const forgotPasswordSchema = z.object({email: emailSchema});
@@ -46,6 +40,6 @@ export const sellerSchema = z.object({
     .min(1, 'name_required')
     .max(MAX_NAME_LENGTH, 'name_too_long'),
   email: emailSchema,
-  maxDiscountPct: percentSchema,
+  maxDiscountPct: createParsedField(parsePercentInput, 'percent_'),
   allowedPriceTableIds: z.array(z.string()),
 });

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {MAX_EMAIL_LENGTH} from './fieldSchemas';
 import {applyMask, extractDigits} from './inputMask';
 import {formatPhoneInput, formatWhatsAppNumber} from './phoneNumber';
 import {formatTaxId, isValidTaxId, normalizeTaxId} from './taxId';
@@ -6,7 +7,7 @@ import {formatTaxId, isValidTaxId, normalizeTaxId} from './taxId';
 export const CUSTOMER_FIELD_LENGTHS = {
   legalName: 120,
   tradeName: 120,
-  email: 254,
+  email: MAX_EMAIL_LENGTH,
   phone: 30,
   street: 120,
   number: 20,

@@ -1,15 +1,7 @@
 import {z} from 'zod';
-import {CUSTOMER_FIELD_LENGTHS} from './customerSchema';
+import {emailSchema} from './fieldSchemas';
 
-export const mirrorEmailSchema = z.object({
-  to: z
-    .string()
-    .trim()
-    .toLowerCase()
-    .min(1, 'required')
-    .max(CUSTOMER_FIELD_LENGTHS.email, 'invalid')
-    .pipe(z.email('invalid')),
-});
+export const mirrorEmailSchema = z.object({to: emailSchema});
 
 /** The latest e-mail to each recipient. `emails` is sorted newest first. */
 export function selectLatestEmails(emails) {

@@ -11,10 +11,10 @@ it('trims and lowercases the recipient', () => {
 });
 
 it.each([
-  [' ', 'required'],
-  ['compras', 'invalid'],
-  ['a@loja.com, b@loja.com', 'invalid'],
-  ['a@loja.com\nBcc: b@loja.com', 'invalid'],
+  [' ', 'email_required'],
+  ['compras', 'email_invalid'],
+  ['a@loja.com, b@loja.com', 'email_invalid'],
+  ['a@loja.com\nBcc: b@loja.com', 'email_invalid'],
 ])('refuses the recipient %j as %s', (to, expectedMessage) => {
   const {error} = mirrorEmailSchema.safeParse({to});
 

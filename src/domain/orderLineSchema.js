@@ -1,16 +1,7 @@
 import {z} from 'zod';
+import {createParsedField} from './fieldSchemas';
 import {parsePercentInput, parsePriceInput} from './numberInput';
 import {isDiscountAllowed} from './orderRules';
-
-function createParsedField(parseInput) {
-  return z.string().transform((text, validation) => {
-    const {value, error} = parseInput(text);
-    if (error) {
-      validation.addIssue(error);
-    }
-    return value;
-  });
-}
 
 /**
  * Validates the line editor's text values. Issue messages are the causes of

@@ -1,7 +1,7 @@
+import {millisecondsInDay} from 'date-fns/constants';
 import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
 import {isSale} from './orderStatus';
 
-const MS_PER_DAY = 24 * 60 * 60 * 1000;
 const HALF_LIFE_DAYS = 60;
 // Two intervals are the least that show a habit; older ones may be outdated.
 const MIN_INTERVAL_COUNT = 2;
@@ -22,7 +22,7 @@ function sortSalesNewestFirst(orders) {
 export function rankPurchases(orders, now) {
   const purchasesByItemId = new Map();
   for (const order of sortSalesNewestFirst(orders)) {
-    const ageDays = (now - Date.parse(order.submittedAt)) / MS_PER_DAY;
+    const ageDays = (now - Date.parse(order.submittedAt)) / millisecondsInDay;
     const weight = 0.5 ** (ageDays / HALF_LIFE_DAYS);
     for (const {itemId, quantity, unitPrice} of order.lines) {
       const purchase = purchasesByItemId.get(itemId) ?? {

@@ -25,6 +25,5 @@ export function summarizeSales(orders, now) {
     today,
     averageOrderTotal:
       today.orderCount && Math.round(today.total / today.orderCount),
-    weekTotal: days.reduce((sum, day) => sum + day.total, 0),
   };
 }

@@ -59,8 +59,8 @@ export const mirror = {
     replyHint: 'Replies go to your own e-mail.',
     missingAddressHint:
       'This customer has no e-mail on file. Type who should receive it.',
-    required: 'Enter the recipient’s e-mail',
-    invalid: 'Enter one address, like name@company.com',
+    email_required: 'Enter the recipient’s e-mail',
+    email_invalid: 'Enter one address, like name@company.com',
     offline: 'You are offline. The e-mail will send on reconnect.',
     send: 'Send e-mail',
     queued: 'E-mail queued',

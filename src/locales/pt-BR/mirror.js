@@ -59,8 +59,8 @@ export const mirror = {
     replyHint: 'As respostas chegam no seu e-mail.',
     missingAddressHint:
       'Este cliente não tem e-mail no cadastro. Digite quem deve receber.',
-    required: 'Informe o e-mail do destinatário',
-    invalid: 'Informe um só endereço, como nome@empresa.com.br',
+    email_required: 'Informe o e-mail do destinatário',
+    email_invalid: 'Informe um só endereço, como nome@empresa.com.br',
     offline: 'Você está sem conexão. O e-mail será enviado ao reconectar.',
     send: 'Enviar e-mail',
     queued: 'E-mail salvo para envio',

@@ -12,7 +12,6 @@ export const AccountRemovedScreen = observer(function AccountRemovedScreen() {
   const getErrorMessage = useErrorMessage();
   const removal = useMutation({
     mutationFn: () => session.confirmRemoval(),
-    networkMode: 'always',
   });
 
   return (

@@ -4,7 +4,6 @@ import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {z} from 'zod';
 import {
   Button,
   FormTextField,
@@ -13,19 +12,11 @@ import {
   Screen,
   Text,
 } from '../../components';
+import {signInSchema} from '../../domain/accountSchemas';
 import {useErrorMessage} from '../../hooks/useErrorMessage';
 import {useStores} from '../../hooks/useStores';
 import {ROUTES} from '../../navigation/routes';
 import {sizes, spacing} from '../../theme';
-
-const signInSchema = z.object({
-  email: z
-    .string()
-    .trim()
-    .min(1, 'signIn.emailRequired')
-    .includes('@', 'signIn.emailInvalid'),
-  password: z.string().min(1, 'signIn.passwordRequired'),
-});
 
 function SignInError({error}) {
   const {t} = useTranslation('auth');
@@ -53,6 +44,7 @@ export const SignInScreen = observer(function SignInScreen({navigation}) {
     defaultValues: {email: isExpired ? session.user.email : '', password: ''},
   });
 
+  const translateError = code => t(`signIn.${code}`);
   const submit = handleSubmit(async credentials => {
     setError(null);
     await session.signIn(credentials).catch(setError);
@@ -76,7 +68,7 @@ export const SignInScreen = observer(function SignInScreen({navigation}) {
           name="email"
           label={t('signIn.email')}
           placeholder={t('signIn.emailPlaceholder')}
-          translateError={t}
+          translateError={translateError}
           inputMode="email"
           autoCapitalize="none"
           autoCorrect={false}
@@ -91,7 +83,7 @@ export const SignInScreen = observer(function SignInScreen({navigation}) {
             name="password"
             label={t('signIn.password')}
             placeholder={t('signIn.passwordPlaceholder')}
-            translateError={t}
+            translateError={translateError}
             isPassword
             autoComplete="current-password"
             returnKeyType="go"

@@ -3,7 +3,7 @@ import {useDeferredValue, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
-  EmptyState,
+  NoResultsState,
   Notice,
   OfflineBanner,
   SearchField,
@@ -118,15 +118,10 @@ export const CatalogBrowser = observer(function CatalogBrowser({
           lastQuantitiesByItemId={lastQuantitiesByItemId}
         />
       ) : (
-        <EmptyState
-          icon="search"
+        <NoResultsState
           title={t('noResults.title')}
           message={t('noResults.message')}
-          action={{
-            label: t('common:clearFilters'),
-            variant: 'tinted',
-            onPress: clearFilters,
-          }}
+          onClearFilters={clearFilters}
         />
       )}
     </>

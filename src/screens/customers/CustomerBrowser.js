@@ -8,6 +8,7 @@ import {
   EmptyState,
   ErrorState,
   LoadingState,
+  NoResultsState,
   OfflineBanner,
   SearchField,
 } from '../../components';
@@ -78,15 +79,10 @@ export const CustomerBrowser = observer(function CustomerBrowser({
           onSelect={onSelect}
         />
       ) : (
-        <EmptyState
-          icon="search"
+        <NoResultsState
           title={t('list.noResultsTitle')}
           message={t('list.noResultsMessage')}
-          action={{
-            label: t('common:clearFilters'),
-            variant: 'tinted',
-            onPress: () => setFilters(NO_FILTERS),
-          }}
+          onClearFilters={() => setFilters(NO_FILTERS)}
         />
       )}
     </>

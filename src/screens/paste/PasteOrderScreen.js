@@ -1,21 +1,13 @@
 import {observer} from 'mobx-react-lite';
 import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  EmptyState,
-  ErrorState,
-  Header,
-  LoadingState,
-  Screen,
-} from '../../components';
 import {useLoad} from '../../hooks/useLoad';
 import {useServices} from '../../hooks/useStores';
 import {usePricedCatalog} from '../catalog/usePricedCatalog';
+import {OrderPlaceholder} from '../orders/OrderPlaceholder';
 import {PastedOrder} from './PastedOrder';
 
-export const PasteOrderScreen = observer(function PasteOrderScreen({
-  navigation,
-}) {
+export const PasteOrderScreen = observer(function PasteOrderScreen() {
   const {t} = useTranslation('paste');
   const {clipboard} = useServices();
   const {editor, purchases, isLoading, error, retry} = usePricedCatalog();
@@ -28,32 +20,14 @@ export const PasteOrderScreen = observer(function PasteOrderScreen({
     ),
   );
 
-  function renderPlaceholder() {
-    if (error) {
-      return <ErrorState error={error} onRetry={retry} />;
-    }
-    if (editor) {
-      return <LoadingState />;
-    }
-    return (
-      <EmptyState
-        icon="orders"
-        title={t('orders:missing.title')}
-        message={t('orders:missing.message')}
-        action={{
-          label: t('common:close'),
-          variant: 'tinted',
-          onPress: () => navigation.goBack(),
-        }}
-      />
-    );
-  }
-
   if (error || !editor || isLoading || clipboardLoad.isLoading) {
     return (
-      <Screen isScrollable={false} header={<Header title={t('title')} />}>
-        {renderPlaceholder()}
-      </Screen>
+      <OrderPlaceholder
+        title={t('title')}
+        isLoading={Boolean(editor)}
+        error={error}
+        retry={retry}
+      />
     );
   }
   return (

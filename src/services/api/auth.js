@@ -1,8 +1,8 @@
 import {readBody} from './ApiError';
 
-export /** @typedef {import('./schema').components['schemas']} Schemas */
+/** @typedef {import('./schema').components['schemas']} Schemas */
 
-const ANONYMOUS = {isAnonymous: true};
+export const ANONYMOUS = {isAnonymous: true};
 
 export const hasTokens = body => body.accessToken && body.refreshToken;
 

@@ -1,9 +1,9 @@
+import {millisecondsInDay} from 'date-fns/constants';
 import {getOrderTimestamp} from '../../domain/orderStatus';
 import {normalizeSearchText} from '../../domain/search';
 
-const MS_PER_DAY = 24 * 60 * 60 * 1000;
-export const RECENT_ORDER_AGE_MS = 8 * MS_PER_DAY;
-const REJECTION_AGE_MS = 30 * MS_PER_DAY;
+export const RECENT_ORDER_AGE_MS = 8 * millisecondsInDay;
+const REJECTION_AGE_MS = 30 * millisecondsInDay;
 
 /**
  * `searchText` is the normalized name, code and category between tabs. A tab

@@ -24,15 +24,14 @@ export const LogoCard = observer(function LogoCard() {
   const confirm = useConfirm();
   const hasLogo = Boolean(session.company.logoUrl);
 
-  // Both tasks resolve to their outcome: 'updated', 'removed', 'cancelled' or 'denied'.
+  /** Resolves to the picker's status. */
   async function pickLogo() {
     const {status, file} = await imagePicker.pickImage();
-    if (status !== 'picked') {
-      return status;
+    if (status === 'picked') {
+      await session.setCompany(await uploadLogo(api, file));
+      showToast({message: t('logo.updated')});
     }
-    await session.setCompany(await uploadLogo(api, file));
-    showToast({message: t('logo.updated')});
-    return 'updated';
+    return status;
   }
 
   async function confirmRemoval() {
@@ -42,11 +41,9 @@ export const LogoCard = observer(function LogoCard() {
       confirmLabel: t('common:remove'),
       isDestructive: true,
     });
-    if (!isConfirmed) {
-      return 'cancelled';
+    if (isConfirmed) {
+      await session.setCompany(await removeLogo(api));
     }
-    await session.setCompany(await removeLogo(api));
-    return 'removed';
   }
 
   const mutation = useMutation({mutationFn: runTask => runTask()});

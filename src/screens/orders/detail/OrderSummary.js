@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Card, Notice, Text} from '../../../components';
 import {useFormatters} from '../../../hooks/useFormatters';
-import {useRuleMessage} from '../../../hooks/useRuleMessage';
+import {useRejectionMessage} from '../../../hooks/useRejectionMessage';
 import {useStores} from '../../../hooks/useStores';
 import {spacing} from '../../../theme';
 import {MirrorEmailStatus} from '../../mirror/MirrorEmailStatus';
@@ -14,16 +14,15 @@ const StatusNotice = observer(function StatusNotice({order}) {
   const {t} = useTranslation('orders');
   const {sync} = useStores();
   const {formatMoney} = useFormatters();
-  const getRuleMessage = useRuleMessage();
+  const getRejectionMessage = useRejectionMessage();
 
   if (order.status === 'rejected') {
-    const message = getRuleMessage({
-      code: order.rejectCode,
-      params: order.rejectParams,
-      reason: order.rejectReason,
-    });
     return (
-      <Notice icon="danger" title={t('detail.rejected')} message={message} />
+      <Notice
+        icon="danger"
+        title={t('detail.rejected')}
+        message={getRejectionMessage(order)}
+      />
     );
   }
   if (order.syncState === 'local') {
