@@ -16,6 +16,8 @@ def run_api_process(log_path, factory="mascate.main:create_app", **environment):
         socket.create_server(("127.0.0.1", 0), backlog=2048) as listener,
         log_path.open("w") as log_file,
     ):
+        # uvicorn does not set this on a socket that it inherits.
+        listener.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
         arguments = ["--factory", factory, "--fd", str(listener.fileno())]
         process = subprocess.Popen(
             [sys.executable, "-m", "uvicorn", *arguments],
