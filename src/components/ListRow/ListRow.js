@@ -21,7 +21,7 @@ export function ListRow({
     <Container style={[styles.row, style]} {...containerProps}>
       {leading}
       <View style={styles.texts}>
-        <Text variant="bodyStrong" numberOfLines={2}>
+        <Text variant="bodyStrong" numberOfLines={3}>
           {title}
         </Text>
         {subtitle ? (

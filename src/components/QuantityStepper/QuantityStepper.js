@@ -67,6 +67,7 @@ export function QuantityStepper({value, onChange, name, canRemove = true}) {
           icon="minus"
           variant="plain"
           color="primaryText"
+          style={styles.button}
           label={t('quantity.decrease', {name})}
           disabled={decrementedValue === '0' && !canRemove}
           onPress={() => stepTo(decrementedValue)}
@@ -91,6 +92,7 @@ export function QuantityStepper({value, onChange, name, canRemove = true}) {
           icon="add"
           variant="plain"
           color="primaryText"
+          style={styles.button}
           label={t('quantity.increase', {name})}
           disabled={Big(incrementedValue).gt(MAX_QUANTITY)}
           onPress={() => stepTo(incrementedValue)}
@@ -110,13 +112,16 @@ export function QuantityStepper({value, onChange, name, canRemove = true}) {
 
 const createStyles = ({colors, tones}) =>
   StyleSheet.create({
-    container: {alignItems: 'flex-end', gap: 2},
+    container: {alignItems: 'flex-end', gap: 2, maxWidth: '100%'},
     stepper: {
+      maxWidth: '100%',
       flexDirection: 'row',
       alignItems: 'center',
       borderRadius: radius.control,
       backgroundColor: colors.primaryTint,
     },
+    // A long quantity narrows the buttons rather than overflow a catalog card.
+    button: {flexShrink: 1},
     invalidStepper: {backgroundColor: tones.error.tint},
     input: {
       zIndex: 1,

@@ -24,7 +24,7 @@ export const auth = {
     message: 'After this, everything works offline.',
     failedTitle: 'The sync stopped',
     offline: 'The first sync needs the internet.',
-    resumeHint: 'It continues from where it stopped.',
+    resumeHint: 'What was already downloaded is kept.',
   },
   removed: {
     title: 'Your access was removed',

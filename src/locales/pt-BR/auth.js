@@ -25,7 +25,7 @@ export const auth = {
     message: 'Depois disto, tudo funciona sem conexão.',
     failedTitle: 'A sincronização parou',
     offline: 'A primeira sincronização precisa de internet.',
-    resumeHint: 'Ela continua de onde parou.',
+    resumeHint: 'O que já foi baixado fica salvo.',
   },
   removed: {
     title: 'Seu acesso foi removido',

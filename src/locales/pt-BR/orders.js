@@ -35,7 +35,7 @@ export const orders = {
     creditAvailable: '{{amount}} de crédito disponível',
     creditExceeded: '{{amount}} acima do limite de crédito',
     priceTable: 'Tabela de preço',
-    paymentTerm: 'Condição de pagamento',
+    paymentTerm: 'Pagamento',
     choose: 'Escolher',
     otherPriceTable:
       'A tabela deste cliente, {{name}}, não está disponível para você hoje.',

@@ -99,6 +99,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.sm,
+    rowGap: spacing.xs,
   },
   contactLines: {gap: 6},
   contactLine: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},

@@ -63,5 +63,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
-  limit: {alignItems: 'flex-end', gap: 2},
+  limit: {flexGrow: 1, alignItems: 'flex-end', gap: 2},
 });

@@ -39,7 +39,7 @@ export const HomeHeader = observer(function HomeHeader({now, onSync}) {
         )}
         <Text
           role="heading"
-          variant="heading"
+          variant={isCompact ? 'bodyStrong' : 'heading'}
           numberOfLines={2}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
         >

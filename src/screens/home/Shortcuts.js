@@ -45,5 +45,11 @@ export function Shortcuts() {
 
 const styles = StyleSheet.create({
   card: {flexDirection: 'row', gap: spacing.xs, paddingHorizontal: spacing.xs},
-  shortcut: {flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 6},
+  shortcut: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: '22%',
+    alignItems: 'center',
+    gap: 6,
+  },
 });

@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Icon, SpringPressable, Text} from '../../components';
 import {useFormatters} from '../../hooks/useFormatters';
+import {useIsCompact} from '../../hooks/useIsCompact';
 import {useLoad} from '../../hooks/useLoad';
 import {useStores} from '../../hooks/useStores';
 import {ROUTES} from '../../navigation/routes';
@@ -16,6 +17,7 @@ const OrderBar = observer(function OrderBar({editor}) {
   const navigation = useNavigation();
   const {formatMoney} = useFormatters();
   const {orders} = useStores();
+  const isCompact = useIsCompact();
   const {orderId} = editor;
   // After a failed load the bar keeps the stored summary and the editor reports it.
   useLoad(useCallback(() => editor.load(), [editor]));
@@ -37,7 +39,9 @@ const OrderBar = observer(function OrderBar({editor}) {
         onPress={() => navigation.navigate(ROUTES.orderEditor, {orderId})}
         style={styles.bar}
       >
-        <Icon name="cart" variant="Bulk" size={24} color="onInverse" />
+        {!isCompact && (
+          <Icon name="cart" variant="Bulk" size={24} color="onInverse" />
+        )}
         <View style={styles.texts}>
           <Text variant="bodyStrong" color="onInverse" numberOfLines={1}>
             {customerName}
@@ -46,7 +50,11 @@ const OrderBar = observer(function OrderBar({editor}) {
             {itemCount}
           </Text>
         </View>
-        <Text variant="heading" color="onInverse" isTabular>
+        <Text
+          variant={isCompact ? 'bodyStrong' : 'heading'}
+          color="onInverse"
+          isTabular
+        >
           {total}
         </Text>
         <Icon name="chevronRight" size={16} color="onInverseSecondary" />

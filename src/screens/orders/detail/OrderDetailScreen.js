@@ -34,15 +34,19 @@ function SubmittedLine({line}) {
 
   return (
     <ListRow
+      accessible
       leading={<LinePhoto itemId={line.itemId} />}
       title={line.itemName}
-      subtitle={line.discountPct === '0' ? pricing : `${pricing} · ${discount}`}
-      trailing={
+    >
+      <View style={styles.amounts}>
+        <Text variant="caption" color="textSecondary" style={styles.pricing}>
+          {line.discountPct === '0' ? pricing : `${pricing} · ${discount}`}
+        </Text>
         <Text variant="bodyStrong" isTabular>
           {formatMoney(line.lineTotal)}
         </Text>
-      }
-    />
+      </View>
+    </ListRow>
   );
 }
 
@@ -113,6 +117,15 @@ export const OrderDetailScreen = observer(function OrderDetailScreen({route}) {
 
 const styles = StyleSheet.create({
   header: {paddingBottom: spacing.md},
+  amounts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+    marginTop: 2,
+  },
+  pricing: {flexGrow: 1, flexShrink: 1},
   footer: {gap: spacing.md, paddingTop: spacing.md},
   totals: {gap: spacing.sm},
 });

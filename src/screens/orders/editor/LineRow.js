@@ -11,6 +11,7 @@ import {setLineDiscount, setLineUnitPrice} from '../../../domain/orderLine';
 import {mayExceedStock} from '../../../domain/orderRules';
 import {useErrorToast} from '../../../hooks/useErrorToast';
 import {useFormatters} from '../../../hooks/useFormatters';
+import {useIsCompact} from '../../../hooks/useIsCompact';
 import {useStores} from '../../../hooks/useStores';
 import {spacing} from '../../../theme';
 import {LinePhoto} from '../LinePhoto';
@@ -48,8 +49,10 @@ function UnitPriceText({line}) {
 }
 
 function LineHint({color, message}) {
+  const isCompact = useIsCompact();
+
   return (
-    <View style={styles.hint}>
+    <View style={[styles.hint, !isCompact && styles.indentedHint]}>
       <Icon name="info" size={16} color={color} />
       <Text variant="badge" color={color} style={styles.texts}>
         {message}
@@ -63,6 +66,7 @@ export const LineRow = observer(function LineRow({editor, itemId, onEdit}) {
   const {catalog} = useStores();
   const {formatMoney, formatQuantity} = useFormatters();
   const showError = useErrorToast();
+  const isCompact = useIsCompact();
   const line = editor.getLine(itemId);
   const {removeLine, changeQuantity} = useLineActions(editor, line);
   // The list drops a removed line's row one render later.
@@ -79,9 +83,9 @@ export const LineRow = observer(function LineRow({editor, itemId, onEdit}) {
         <SpringPressable
           accessibilityHint={t('line.edit', {name: line.itemName})}
           onPress={() => onEdit(itemId)}
-          style={styles.summary}
+          style={[styles.summary, isCompact && styles.compactSummary]}
         >
-          <LinePhoto itemId={itemId} />
+          {!isCompact && <LinePhoto itemId={itemId} />}
           <View style={styles.texts}>
             <Text variant="bodyStrong">{line.itemName}</Text>
             <UnitPriceText line={line} />
@@ -146,12 +150,13 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
   },
+  compactSummary: {flexBasis: 132},
   texts: {flex: 1},
   listPrice: {textDecorationLine: 'line-through'},
   hint: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    marginLeft: 60,
   },
+  indentedHint: {marginLeft: 60},
 });
