@@ -34,6 +34,10 @@ export const catalog = {
     title: 'Catalog not yet published',
     message: 'Items appear here once your company’s ERP sends them.',
   },
+  notDownloaded: {
+    title: 'Catalog not downloaded yet',
+    message: 'Connect to the internet and sync to get the items.',
+  },
   noResults: {
     title: 'No items found',
     message: 'Check the spelling, or try fewer words or filters.',

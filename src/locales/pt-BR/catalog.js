@@ -34,6 +34,10 @@ export const catalog = {
     title: 'Catálogo ainda não publicado',
     message: 'Os itens aparecem aqui assim que o ERP da sua empresa os enviar.',
   },
+  notDownloaded: {
+    title: 'Catálogo ainda não baixado',
+    message: 'Conecte-se à internet e sincronize para receber os itens.',
+  },
   noResults: {
     title: 'Nenhum item encontrado',
     message: 'Confira o que digitou ou use menos palavras e filtros.',

@@ -32,15 +32,17 @@ const LayoutButton = observer(function LayoutButton() {
   );
 });
 
-function UnpublishedCatalog() {
+const EmptyCatalog = observer(function EmptyCatalog() {
   const {t} = useTranslation('catalog');
   const {onRefresh, isRefreshing} = usePullToSync();
+  const {company} = useStores().session;
+  const cause = company.lastErpSyncAt ? 'notDownloaded' : 'unpublished';
 
   return (
     <EmptyState
       icon="catalog"
-      title={t('unpublished.title')}
-      message={t('unpublished.message')}
+      title={t(`${cause}.title`)}
+      message={t(`${cause}.message`)}
       action={{
         label: t('common:syncNow'),
         icon: 'refresh',
@@ -49,7 +51,7 @@ function UnpublishedCatalog() {
       }}
     />
   );
-}
+});
 
 export const CatalogScreen = observer(function CatalogScreen({navigation}) {
   const {t} = useTranslation('catalog');
@@ -68,7 +70,7 @@ export const CatalogScreen = observer(function CatalogScreen({navigation}) {
       return <LoadingState />;
     }
     if (!hasItems) {
-      return <UnpublishedCatalog />;
+      return <EmptyCatalog />;
     }
     return (
       <CatalogBrowser

@@ -96,6 +96,20 @@ describe('browsing', () => {
     ).toBeOnTheScreen();
   });
 
+  it('says that the download is incomplete after Clear cache was interrupted', async () => {
+    await openCatalog({
+      async arrange({stores, network}) {
+        network.selectFault = ({query}) =>
+          query.entity === 'item' ? 'lostRequest' : undefined;
+        await expect(stores.sync.clearCache()).rejects.toThrow();
+      },
+    });
+
+    expect(
+      await screen.findByText('Catalog not downloaded yet'),
+    ).toBeOnTheScreen();
+  });
+
   it('says that the catalog is not published before the first ERP import', async () => {
     await openCatalog({loginKey: 'clara'});
 
