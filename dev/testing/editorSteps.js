@@ -36,6 +36,7 @@ export async function typeInLineField(user, label, text) {
   await user.type(field, text);
 }
 
-export function pressButton(user, name) {
+/** A sheet or a dialog renders last, and may repeat a label of the editor. */
+export function pressLastButton(user, name) {
   return user.press(screen.getAllByRole('button', {name}).pop());
 }

@@ -1,17 +1,21 @@
 import {act, screen} from '@testing-library/react-native';
 import {getUserId} from '../../../dev/api/loadCompany';
-import {openEditor, pressButton, SUGAR} from '../../../dev/testing/editorSteps';
+import {
+  openEditor,
+  pressLastButton,
+  SUGAR,
+} from '../../../dev/testing/editorSteps';
 
 const OPEN_STEPS = {
   'the line editor': user => user.press(screen.getByText(SUGAR)),
-  'a quote': user => pressButton(user, 'Send quote'),
-  'the paste form': user => pressButton(user, 'Paste an order'),
-  'the catalog': user => pressButton(user, 'Add items'),
+  'a quote': user => pressLastButton(user, 'Send quote'),
+  'the paste form': user => pressLastButton(user, 'Paste an order'),
+  'the catalog': user => pressLastButton(user, 'Add items'),
   'a submitted order': async user => {
-    await pressButton(user, 'Submit');
+    await pressLastButton(user, 'Submit');
     await screen.findByRole('button', {name: 'Send mirror'});
   },
-  'the discard question': user => pressButton(user, 'Discard'),
+  'the discard question': user => pressLastButton(user, 'Discard'),
 };
 
 async function expireSession({api, services}) {

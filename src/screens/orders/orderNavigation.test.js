@@ -1,14 +1,11 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {getCustomerId, getPriceTableId} from '../../../dev/api/loadCompany';
-import {openEditor, pressButton} from '../../../dev/testing/editorSteps';
+import {pressButton} from '../../../dev/testing/catalogSteps';
+import {openEditor} from '../../../dev/testing/editorSteps';
 import {renderApp} from '../../../dev/testing/renderApp';
 
-async function pressWhenShown(user, name) {
-  await user.press(await screen.findByRole('button', {name}));
-}
-
 async function startOrderForNewCustomer(user) {
-  await pressWhenShown(user, 'New');
+  await pressButton(user, 'New');
   await user.paste(await screen.findByLabelText('Legal name'), 'Bar do Zé');
   await user.paste(screen.getByLabelText('Tax ID'), '48291736000192');
   await pressButton(user, 'Price table');
@@ -19,7 +16,7 @@ async function startOrderForNewCustomer(user) {
   );
   await pressButton(user, 'Done');
   await pressButton(user, /^Save/);
-  await pressWhenShown(user, 'Start order');
+  await pressButton(user, 'Start order');
   await screen.findByText('No items yet');
 }
 
@@ -33,7 +30,7 @@ it('adds items to the order on screen after a return from another order', async 
   await act(async () =>
     api.erp.changeCustomer(getCustomerId('C-001'), {status: 'blocked'}),
   );
-  await pressWhenShown(user, 'Change customer');
+  await pressButton(user, 'Change customer');
   await startOrderForNewCustomer(user);
   await pressButton(user, 'Back');
   await pressButton(user, 'Back');

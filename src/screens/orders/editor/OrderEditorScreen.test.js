@@ -2,7 +2,7 @@ import {act, fireEvent, screen} from '@testing-library/react-native';
 import {getItemId, getPriceTableId} from '../../../../dev/api/loadCompany';
 import {
   openEditor,
-  pressButton,
+  pressLastButton,
   SUGAR,
   typeInLineField,
 } from '../../../../dev/testing/editorSteps';
@@ -11,7 +11,7 @@ it('fixes a price below the minimum in one tap', async () => {
   const {user} = await openEditor();
   await typeInLineField(user, 'Unit price', '7,50');
 
-  await pressButton(user, 'Use 8.00');
+  await pressLastButton(user, 'Use 8.00');
 
   expect(await screen.findByLabelText('Line total R$480.00')).toBeOnTheScreen();
 });
@@ -51,10 +51,10 @@ it('shows the last price paid', async () => {
 it('restores a removed line with Undo', async () => {
   const {user} = await openEditor();
   await user.press(screen.getByText(SUGAR));
-  await pressButton(user, `Remove ${SUGAR}`);
+  await pressLastButton(user, `Remove ${SUGAR}`);
   await screen.findByText('No items yet');
 
-  await pressButton(user, 'Undo');
+  await pressLastButton(user, 'Undo');
 
   expect(await screen.findByLabelText('Total R$600.00')).toBeOnTheScreen();
 });
@@ -103,7 +103,7 @@ it('marks a line whose item was withdrawn', async () => {
 it('marks a line whose new minimum is above its edited price', async () => {
   const {api, user} = await openEditor();
   await typeInLineField(user, 'Unit price', '9');
-  await pressButton(user, 'Done');
+  await pressLastButton(user, 'Done');
 
   await act(async () =>
     api.setPrice(getPriceTableId('WHOLESALE'), getItemId('PA-101'), {
@@ -133,7 +133,7 @@ it.each(['Save draft', 'Submit'])(
     const {services, user} = await openEditor();
     services.storage.setWriteFailing(true);
 
-    await pressButton(user, label);
+    await pressLastButton(user, label);
 
     expect(await screen.findByText(/Free up some space/)).toBeOnTheScreen();
     expect(screen.getByRole('button', {name: 'Submit'})).toBeOnTheScreen();
@@ -142,10 +142,10 @@ it.each(['Save draft', 'Submit'])(
 
 it('discards the draft after confirmation', async () => {
   const {user} = await openEditor();
-  await pressButton(user, 'Discard');
+  await pressLastButton(user, 'Discard');
   await screen.findByText('Discard this order?');
 
-  await pressButton(user, 'Discard');
+  await pressLastButton(user, 'Discard');
 
   await screen.findByRole('tab', {name: 'Home'});
   expect(screen.queryByRole('button', {name: /^Open order for/})).toBeNull();

@@ -6,7 +6,7 @@ import {
 } from '../../../../dev/api/loadCompany';
 import {
   openEditor,
-  pressButton,
+  pressLastButton,
   SUGAR,
   typeInLineField,
 } from '../../../../dev/testing/editorSteps';
@@ -75,7 +75,7 @@ it('restores the removed unavailable lines with Undo', async () => {
   await user.press(screen.getAllByRole('button', {name: 'Remove'})[0]);
   await screen.findByText(`${SUGAR} removed`);
 
-  await pressButton(user, 'Undo');
+  await pressLastButton(user, 'Undo');
 
   expect(await screen.findByLabelText('Total R$649.00')).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import {fireEventAsync, screen} from '@testing-library/react-native';
 import {
   openEditor,
-  pressButton,
+  pressLastButton,
   SUGAR,
 } from '../../../../dev/testing/editorSteps';
 
@@ -48,8 +48,8 @@ it("replaces a row's invalid text with the quantity set in the line editor", asy
   await fireEventAsync.changeText(getQuantityField(), '1,500');
   await user.press(screen.getByText(SUGAR));
 
-  await pressButton(user, `Increase ${SUGAR}`);
-  await pressButton(user, 'Done');
+  await pressLastButton(user, `Increase ${SUGAR}`);
+  await pressLastButton(user, 'Done');
 
   expect(getQuantityField()).toHaveDisplayValue('61');
 });
