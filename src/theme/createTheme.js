@@ -11,8 +11,18 @@ const LIGHTNESS_STEP = 0.01;
 // Multiplies the opacity of a light brand colour's tints, which would be invisible.
 const LIGHT_FILL_TINT_FACTOR = 2.2;
 const SCHEME_SETTINGS = {
-  light: {fillContrast: 1.4, tintOpacity: 0.09, mutedOpacity: 0.2},
-  dark: {fillContrast: 2, tintOpacity: 0.22, mutedOpacity: 0.42},
+  light: {
+    fillContrast: 1.4,
+    brandTextContrast: TEXT_CONTRAST,
+    tintOpacity: 0.09,
+    mutedOpacity: 0.2,
+  },
+  dark: {
+    fillContrast: 2,
+    brandTextContrast: 6.5,
+    tintOpacity: 0.22,
+    mutedOpacity: 0.42,
+  },
 };
 
 /** Lightens or darkens `color` until it has `minContrast` against `background`. */
@@ -58,7 +68,7 @@ export function createTheme({
   colorScheme = 'light',
 }) {
   const {colors, tones} = PALETTES[colorScheme];
-  const {fillContrast, tintOpacity, mutedOpacity} =
+  const {fillContrast, brandTextContrast, tintOpacity, mutedOpacity} =
     SCHEME_SETTINGS[colorScheme];
   const primary = deriveFill(primaryColor, colors.card, fillContrast);
   const secondary = deriveFill(secondaryColor, colors.card, fillContrast);
@@ -70,7 +80,7 @@ export function createTheme({
     blendColors(primary.fill, colors.card, opacity * tintFactor);
   const primaryTint = createTint(tintOpacity);
   const primaryText = [primaryTint, colors.input].reduce(
-    (color, background) => ensureContrast(color, background, TEXT_CONTRAST),
+    (color, background) => ensureContrast(color, background, brandTextContrast),
     primary.fill,
   );
 

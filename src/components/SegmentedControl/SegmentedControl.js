@@ -34,7 +34,7 @@ export function SegmentedControl({options, value, onChange, label}) {
   );
 }
 
-const createStyles = ({colors, tones}) =>
+const createStyles = ({colors, tones, isDark}) =>
   StyleSheet.create({
     track: {
       flexDirection: 'row',
@@ -48,5 +48,5 @@ const createStyles = ({colors, tones}) =>
       paddingHorizontal: spacing.xs,
       borderRadius: radius.control - spacing.xs,
     },
-    selectedThumb: {backgroundColor: colors.card},
+    selectedThumb: {backgroundColor: isDark ? colors.inverse : colors.card},
   });

@@ -76,7 +76,7 @@ export function ColorCard({control, name, swatches}) {
   );
 }
 
-const createStyles = ({colors}) =>
+const createStyles = ({colors, isDark}) =>
   StyleSheet.create({
     card: {gap: spacing.md},
     header: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
@@ -99,7 +99,7 @@ const createStyles = ({colors}) =>
     swatchColor: {
       flex: 1,
       borderWidth: StyleSheet.hairlineWidth,
-      borderColor: colors.border,
+      borderColor: isDark ? colors.textSecondary : colors.border,
       borderRadius: radius.round,
     },
   });
