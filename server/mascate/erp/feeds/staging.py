@@ -3,7 +3,7 @@
 from collections.abc import Collection, Sequence
 from datetime import datetime
 from typing import Any, cast
-from uuid import UUID
+from uuid import UUID, uuid4
 
 import psycopg
 from psycopg.sql import SQL, Identifier
@@ -15,8 +15,10 @@ from sqlalchemy import (
     MetaData,
     Table,
     Text,
+    Uuid,
     and_,
     exists,
+    func,
     insert,
     literal,
     or_,
@@ -71,13 +73,13 @@ class TableWriter:
 
     def insert_new_rows(self, staging: Table) -> int:
         constants = {"company_id": self._company_id, **self._timestamps}
-        new_rows = select(staging, *map(literal, constants.values())).where(
-            ~exists().where(self._match_keys(staging))
-        )
+        values: dict[str, ColumnElement[Any]] = {each.name: each for each in staging.c}
+        values |= {name: literal(value) for name, value in constants.items()}
+        if "id" in self._table.c:
+            values["id"] = _build_consecutive_id()
+        new_rows = select(*values.values()).where(~exists().where(self._match_keys(staging)))
         return self._count_rows(
-            insert(self._table).from_select(
-                [*staging.c.keys(), *constants], new_rows, include_defaults=False
-            )
+            insert(self._table).from_select(list(values), new_rows, include_defaults=False)
         )
 
     def delete_missing_rows(self, stagings: Sequence[Table]) -> int:
@@ -101,6 +103,12 @@ class TableWriter:
     def _count_rows(self, statement: Executable) -> int:
         options = {"preserve_rowcount": True}
         return self._session.connection().execute(statement, execution_options=options).rowcount
+
+
+def _build_consecutive_id() -> ColumnElement[UUID]:
+    """A random UUID that ends in the row number. Pulled prices then compress three times better."""
+    suffix = func.lpad(func.to_hex(func.row_number().over()), 8, "0")
+    return func.concat(uuid4().hex[:24], suffix).cast(Uuid)
 
 
 def _is_distinct(stored: ColumnElement[Any], staged: ColumnElement[Any]) -> ColumnElement[bool]:
