@@ -56,6 +56,8 @@ export default defineConfig(({mode}) => ({
     extensions: EXTENSIONS,
   },
   optimizeDeps: {
+    // Babel adds this import after the scan; finding it late reloads the page.
+    include: ['react/jsx-runtime'],
     rolldownOptions: {
       resolve: {extensions: EXTENSIONS},
       moduleTypes: MODULE_TYPES,
