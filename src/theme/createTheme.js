@@ -7,6 +7,8 @@ extend([a11yPlugin]);
 const TEXT_CONTRAST = 4.5;
 // Below this contrast with white, a fill is light enough to take dark text.
 const LIGHT_FILL_CONTRAST = 3.3;
+// Above this contrast with white, a fill is too dark to have a darker shade.
+const NEAR_BLACK_CONTRAST = 14;
 const LIGHTNESS_STEP = 0.01;
 // Multiplies the opacity of a light brand colour's tints, which would be invisible.
 const LIGHT_FILL_TINT_FACTOR = 2.2;
@@ -49,15 +51,16 @@ function blendColors(color, background, opacity) {
 
 /**
  * Returns the fill closest to `brandColor` that is visible on `card`, its text
- * colour, and a shade that is further from that text colour than the fill is.
+ * colour, and a shade of the fill on which that text is readable too.
  */
 function deriveFill(brandColor, card, fillContrast) {
   const visibleFill = ensureContrast(brandColor, card, fillContrast);
   const isLightFill = colord(visibleFill).contrast(WHITE) < LIGHT_FILL_CONTRAST;
   const text = isLightFill ? INK : WHITE;
   const fill = ensureContrast(visibleFill, text, TEXT_CONTRAST);
+  const isNearBlack = colord(fill).contrast(WHITE) > NEAR_BLACK_CONTRAST;
   const shade = colord(fill)
-    .lighten(isLightFill ? 0.12 : -0.12)
+    .lighten(isLightFill || isNearBlack ? 0.12 : -0.12)
     .toHex();
   return {fill, text, shade};
 }
