@@ -31,8 +31,11 @@ const SCHEME_SETTINGS = {
 function ensureContrast(color, background, minContrast) {
   const step = colord(background).isDark() ? LIGHTNESS_STEP : -LIGHTNESS_STEP;
   let adjustedColor = colord(color).toHex();
+  let lightnessChange = 0;
   while (colord(adjustedColor).contrast(background) < minContrast) {
-    adjustedColor = colord(adjustedColor).lighten(step).toHex();
+    // Each attempt starts from `color`, since repeated rounding shifts the hue.
+    lightnessChange += step;
+    adjustedColor = colord(color).lighten(lightnessChange).toHex();
   }
   return adjustedColor;
 }
