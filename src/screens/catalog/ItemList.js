@@ -1,6 +1,6 @@
 import {FlashList} from '@shopify/flash-list';
 import {observer} from 'mobx-react-lite';
-import {useCallback, useEffect, useRef} from 'react';
+import {useCallback} from 'react';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 import {CardListItem, listContentStyle} from '../../components';
 import {usePullToSync} from '../../hooks/usePullToSync';
@@ -22,10 +22,8 @@ function calculateColumnCount({width, fontScale}) {
   return Math.max(PHONE_COLUMN_COUNT, Math.floor(scaledWidth / COLUMN_WIDTH));
 }
 
-/** Scrolls back to the top when `resultKey` changes. */
 export const ItemList = observer(function ItemList({
   items,
-  resultKey,
   header,
   editor,
   priceTableId,
@@ -34,13 +32,8 @@ export const ItemList = observer(function ItemList({
   const {preferences} = useStores();
   const {onRefresh, isRefreshing} = usePullToSync();
   const dimensions = useWindowDimensions();
-  const listRef = useRef(null);
   const isGrid = preferences.catalogLayout === 'grid';
   const lastIndex = items.length - 1;
-
-  useEffect(() => {
-    listRef.current.scrollToOffset({offset: 0, animated: false});
-  }, [resultKey]);
 
   const renderItem = useCallback(
     ({item, index}) => {
@@ -60,7 +53,6 @@ export const ItemList = observer(function ItemList({
   return (
     <FlashList
       key={preferences.catalogLayout}
-      ref={listRef}
       data={items}
       renderItem={renderItem}
       keyExtractor={item => item.id}
