@@ -47,3 +47,4 @@ export {TabHeader} from './TabHeader/TabHeader';
 export {Text} from './Text/Text';
 export {TextField} from './TextField/TextField';
 export {showToast, ToastHost} from './Toast/Toast';
+export {VirtualList} from './VirtualList/VirtualList';

@@ -107,8 +107,7 @@ export const CatalogBrowser = observer(function CatalogBrowser({
         onChange={setFilters}
       />
       {items.length > 0 ? (
-        // A new key starts each set of results at the top. It also keeps FlashList
-        // from throwing on a late layout event of a row that a search removed.
+        // A new key starts each set of results at the top.
         <ItemList
           key={JSON.stringify([searchText, filters])}
           items={items}

@@ -1,8 +1,7 @@
-import {FlashList} from '@shopify/flash-list';
 import {observer} from 'mobx-react-lite';
 import {useCallback} from 'react';
 import {StyleSheet, useWindowDimensions} from 'react-native';
-import {CardListItem, listContentStyle} from '../../components';
+import {CardListItem, listContentStyle, VirtualList} from '../../components';
 import {usePullToSync} from '../../hooks/usePullToSync';
 import {useStores} from '../../hooks/useStores';
 import {spacing} from '../../theme';
@@ -51,7 +50,7 @@ export const ItemList = observer(function ItemList({
   );
 
   return (
-    <FlashList
+    <VirtualList
       key={preferences.catalogLayout}
       data={items}
       renderItem={renderItem}
@@ -60,8 +59,6 @@ export const ItemList = observer(function ItemList({
       ListHeaderComponent={header}
       ListHeaderComponentStyle={isGrid && styles.gridHeader}
       contentContainerStyle={isGrid ? styles.gridContent : listContentStyle}
-      maintainVisibleContentPosition={{disabled: true}}
-      keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       onRefresh={onRefresh}
       refreshing={isRefreshing}

@@ -1,12 +1,6 @@
 import {useScrollToTop} from '@react-navigation/native';
-import {FlashList} from '@shopify/flash-list';
 import {useRef} from 'react';
-import {
-  Avatar,
-  CardListItem,
-  listContentStyle,
-  ListRow,
-} from '../../components';
+import {Avatar, CardListItem, ListRow, VirtualList} from '../../components';
 import {getCustomerName} from '../../domain/customer';
 import {formatTaxId} from '../../domain/taxId';
 import {useIsCompact} from '../../hooks/useIsCompact';
@@ -20,14 +14,11 @@ export function CustomerList({customers, onSelect}) {
   useScrollToTop(listRef);
 
   return (
-    <FlashList
+    <VirtualList
       ref={listRef}
       data={customers}
       keyExtractor={customer => customer.id}
-      contentContainerStyle={listContentStyle}
-      keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={{disabled: true}}
       onRefresh={onRefresh}
       refreshing={isRefreshing}
       renderItem={({item: customer, index}) => (

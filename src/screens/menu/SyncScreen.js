@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -9,11 +8,11 @@ import {
   CardListItem,
   Header,
   IconTile,
-  listContentStyle,
   Notice,
   Screen,
   SectionTitle,
   Text,
+  VirtualList,
 } from '../../components';
 import {useErrorMessage} from '../../hooks/useErrorMessage';
 import {useFormatters} from '../../hooks/useFormatters';
@@ -118,12 +117,10 @@ export const SyncScreen = observer(function SyncScreen() {
         </BottomBar>
       }
     >
-      <FlashList
+      <VirtualList
         data={pendingUploads}
         keyExtractor={upload => upload.id}
         ListHeaderComponent={SyncSummary}
-        contentContainerStyle={listContentStyle}
-        maintainVisibleContentPosition={{disabled: true}}
         renderItem={({item: upload, index}) => (
           <CardListItem
             isFirst={index === 0}

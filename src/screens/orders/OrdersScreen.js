@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import {observer} from 'mobx-react-lite';
 import {useCallback, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -10,7 +9,6 @@ import {
   ChipRow,
   EmptyState,
   ErrorState,
-  listContentStyle,
   LoadingState,
   NoResultsState,
   OfflineBanner,
@@ -18,6 +16,7 @@ import {
   SearchField,
   SectionTitle,
   TabHeader,
+  VirtualList,
 } from '../../components';
 import {filterOrders, groupOrdersByDay} from '../../domain/orderList';
 import {ORDER_STATUSES} from '../../domain/orderStatus';
@@ -53,15 +52,12 @@ function OrderList({rows}) {
   );
 
   return (
-    <FlashList
+    <VirtualList
       data={rows}
       extraData={now}
       renderItem={renderRow}
       keyExtractor={row => row.order.id}
       getItemType={row => (row.isFirst ? 'firstOfDay' : 'order')}
-      maintainVisibleContentPosition={{disabled: true}}
-      contentContainerStyle={listContentStyle}
-      keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       onRefresh={onRefresh}
       refreshing={isRefreshing}

@@ -1,14 +1,13 @@
-import {FlashList} from '@shopify/flash-list';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
   Badge,
   CardListItem,
-  listContentStyle,
   SectionTitle,
   Sheet,
   Text,
+  VirtualList,
 } from '../../components';
 import {spacing} from '../../theme';
 import {ItemSearch} from './ItemSearch';
@@ -90,14 +89,11 @@ export function ReviewList({editor, lines, onLineChange}) {
 
   return (
     <>
-      <FlashList
+      <VirtualList
         data={groupLines(lines)}
         renderItem={renderRow}
         keyExtractor={({line}) => String(line.id)}
         getItemType={({line}) => line.status}
-        contentContainerStyle={listContentStyle}
-        maintainVisibleContentPosition={{disabled: true}}
-        keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
       />
       {searchedLine && (

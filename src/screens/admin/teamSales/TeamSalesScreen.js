@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -6,11 +5,11 @@ import {
   CardListItem,
   EmptyState,
   Header,
-  listContentStyle,
   LoadingState,
   Notice,
   Screen,
   SectionTitle,
+  VirtualList,
 } from '../../../components';
 import {useErrorMessage} from '../../../hooks/useErrorMessage';
 import {spacing} from '../../../theme';
@@ -85,7 +84,7 @@ function TeamSalesReport({filters, onChangeFilters}) {
     return <NoOrders filters={filters} onChangeFilters={onChangeFilters} />;
   }
   return (
-    <FlashList
+    <VirtualList
       data={orders}
       keyExtractor={order => order.id}
       renderItem={({item: order, index}) => (
@@ -111,8 +110,6 @@ function TeamSalesReport({filters, onChangeFilters}) {
         </View>
       }
       ListFooterComponent={<NextPageState query={ordersQuery} />}
-      maintainVisibleContentPosition={{disabled: true}}
-      contentContainerStyle={listContentStyle}
       onEndReached={loadNextPage}
       onRefresh={onRefresh}
       refreshing={isRefreshing}

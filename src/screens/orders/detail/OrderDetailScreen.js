@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import {observer} from 'mobx-react-lite';
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -7,10 +6,10 @@ import {
   Card,
   CardListItem,
   Header,
-  listContentStyle,
   ListRow,
   Screen,
   Text,
+  VirtualList,
 } from '../../../components';
 import {formatOrderNumber} from '../../../domain/orderNumber';
 import {useFormatters} from '../../../hooks/useFormatters';
@@ -92,7 +91,7 @@ export const OrderDetailScreen = observer(function OrderDetailScreen({route}) {
       }
       footer={<OrderDetailActions order={order} isOwnOrder={isOwnOrder} />}
     >
-      <FlashList
+      <VirtualList
         data={order.lines}
         keyExtractor={line => line.id}
         renderItem={({item: line, index}) => (
@@ -103,8 +102,6 @@ export const OrderDetailScreen = observer(function OrderDetailScreen({route}) {
             <SubmittedLine line={line} />
           </CardListItem>
         )}
-        maintainVisibleContentPosition={{disabled: true}}
-        contentContainerStyle={listContentStyle}
         ListHeaderComponent={
           <OrderSummary order={order} isOwnOrder={isOwnOrder} />
         }

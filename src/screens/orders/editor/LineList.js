@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import {FlashList} from '@shopify/flash-list';
 import {observer} from 'mobx-react-lite';
 import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -9,8 +8,8 @@ import {
   Card,
   CardListItem,
   IconTile,
-  listContentStyle,
   Text,
+  VirtualList,
 } from '../../../components';
 import {ROUTES} from '../../../navigation/routes';
 import {spacing} from '../../../theme';
@@ -101,13 +100,10 @@ export const LineList = observer(function LineList({editor}) {
 
   return (
     <>
-      <FlashList
+      <VirtualList
         data={editor.itemIds}
         renderItem={renderLine}
         keyExtractor={itemId => itemId}
-        maintainVisibleContentPosition={{disabled: true}}
-        contentContainerStyle={listContentStyle}
-        keyboardShouldPersistTaps="handled"
         ListHeaderComponent={
           <View style={styles.header}>
             <CustomerCard editor={editor} />
