@@ -109,13 +109,21 @@ it('reports only the fields that the seller changed as not applied', async () =>
   });
 });
 
-it("reports an edit that the server cannot read, until the ERP's next change", async () => {
+it('reports an edit that the server cannot read', async () => {
   const {phone, customers} = await openCustomers();
   await customers.updateCustomer(CUSTOMER_ID, {legalName: ''});
+
   await phone.sync();
+
   expect(customers.rejectedCustomers).toMatchObject([
     {rejectCode: 'invalid_payload', rejectedChanges: {legalName: ''}},
   ]);
+});
+
+it("replaces an unreadable edit with the ERP's next change", async () => {
+  const {phone, customers} = await openCustomers();
+  await customers.updateCustomer(CUSTOMER_ID, {legalName: ''});
+  await phone.sync();
 
   phone.api.erp.changeCustomer(CUSTOMER_ID, {status: 'blocked'});
   await phone.sync();

@@ -168,14 +168,23 @@ describe('a removed seller', () => {
 });
 
 describe('signing out', () => {
-  it('hides unsent work from the next user and keeps it for its author', async () => {
+  it('hides unsent work from the next user', async () => {
     const {phone, orderId} = await startPhoneWithUnsentOrder();
     await phone.stores.session.signOut();
     phone.setOnline(true);
 
     await phone.signIn('bruno');
+
     expect(await phone.stores.orders.loadOrder(orderId)).toBeUndefined();
+  });
+
+  it('uploads unsent work when its author returns after another user', async () => {
+    const {phone, orderId} = await startPhoneWithUnsentOrder();
     await phone.stores.session.signOut();
+    phone.setOnline(true);
+    await phone.signIn('bruno');
+    await phone.stores.session.signOut();
+
     await phone.signIn('ana');
 
     expect(phone.api.database.get('order', orderId).sellerName).toBe(
