@@ -1,5 +1,5 @@
 import {observer} from 'mobx-react-lite';
-import {useDeferredValue, useMemo, useState} from 'react';
+import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
@@ -60,7 +60,6 @@ export const CatalogBrowser = observer(function CatalogBrowser({
   const {catalog} = useStores();
   const [text, setText] = useState('');
   const [chosenFilters, setFilters] = useState(NO_FILTERS);
-  const searchText = useDeferredValue(text);
   const hasPurchases = purchases.length > 0;
   // The order that a filter belonged to can end while the filter is on.
   const filters = {
@@ -69,11 +68,7 @@ export const CatalogBrowser = observer(function CatalogBrowser({
   };
   const {category, inStockOnly, usuallyBuys} = filters;
 
-  const foundItems = catalog.searchItems({
-    text: searchText,
-    category,
-    inStockOnly,
-  });
+  const foundItems = catalog.searchItems({text, category, inStockOnly});
   const items = usuallyBuys
     ? selectPurchasedItems(foundItems, purchases)
     : foundItems;
@@ -107,9 +102,8 @@ export const CatalogBrowser = observer(function CatalogBrowser({
         onChange={setFilters}
       />
       {items.length > 0 ? (
-        // A new key starts each set of results at the top.
         <ItemList
-          key={JSON.stringify([searchText, filters])}
+          resultKey={JSON.stringify([text, filters])}
           items={items}
           header={
             <ListSummary itemCount={items.length} priceTable={priceTable} />

@@ -1,5 +1,5 @@
 import {observer} from 'mobx-react-lite';
-import {useCallback} from 'react';
+import {useCallback, useEffect, useRef} from 'react';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 import {CardListItem, listContentStyle, VirtualList} from '../../components';
 import {usePullToSync} from '../../hooks/usePullToSync';
@@ -21,8 +21,10 @@ function calculateColumnCount({width, fontScale}) {
   return Math.max(PHONE_COLUMN_COUNT, Math.floor(scaledWidth / COLUMN_WIDTH));
 }
 
+/** Scrolls back to the top when `resultKey` changes. */
 export const ItemList = observer(function ItemList({
   items,
+  resultKey,
   header,
   editor,
   priceTableId,
@@ -31,8 +33,13 @@ export const ItemList = observer(function ItemList({
   const {preferences} = useStores();
   const {onRefresh, isRefreshing} = usePullToSync();
   const dimensions = useWindowDimensions();
+  const listRef = useRef(null);
   const isGrid = preferences.catalogLayout === 'grid';
   const lastIndex = items.length - 1;
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({offset: 0, animated: false});
+  }, [resultKey]);
 
   const renderItem = useCallback(
     ({item, index}) => {
@@ -52,6 +59,7 @@ export const ItemList = observer(function ItemList({
   return (
     <VirtualList
       key={preferences.catalogLayout}
+      ref={listRef}
       data={items}
       renderItem={renderItem}
       keyExtractor={item => item.id}
